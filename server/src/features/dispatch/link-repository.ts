@@ -1,0 +1,34 @@
+import { sql } from 'kysely';
+import { type Database, matchAnyId } from '../../database/database';
+import { type IncidentRecord, selectIncidents } from '../incidents/incident-repository';
+
+/** Taken before locking several linked incidents, so that two dispatchers cannot deadlock. */
+export async function acquireLinkLock(transaction: Database): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext('incident_links'))`.execute(transaction);
+}
+
+function lockOpenIncidentsBy(
+  transaction: Database,
+  column: 'id' | 'primaryIncidentId',
+  ids: string[],
+): Promise<IncidentRecord[]> {
+  return selectIncidents(transaction)
+    .where(column, '=', matchAnyId(ids))
+    .where('closedAt', 'is', null)
+    .orderBy('number')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+/** Omits closed incidents and unknown ids. */
+export function lockOpenIncidents(transaction: Database, ids: string[]): Promise<IncidentRecord[]> {
+  return lockOpenIncidentsBy(transaction, 'id', ids);
+}
+
+/** The open reports that are linked to any of `primaryIds`. */
+export function lockLinkedReports(
+  transaction: Database,
+  primaryIds: string[],
+): Promise<IncidentRecord[]> {
+  return lockOpenIncidentsBy(transaction, 'primaryIncidentId', primaryIds);
+}

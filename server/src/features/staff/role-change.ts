@@ -1,0 +1,46 @@
+import type { Role } from '@dispatch/common/api/users';
+import type { UserRow } from '../../database/tables/account-tables';
+import type { EventScope } from '../../database/write';
+import { ApiError } from '../../http/api-error';
+import { recordAudit } from '../audit/audit-repository';
+import { deleteExpiredSessions } from '../auth/session-service';
+import { lockOpenIncident } from '../incidents/incident-repository';
+import { leaveCrew } from '../units/crew-change';
+import { updateUser } from '../users/user-repository';
+import { deleteInbox, hasOtherDispatcher } from './staff-repository';
+
+async function leaveCurrentRole(write: EventScope, user: UserRow): Promise<void> {
+  const { transaction, now } = write;
+  if (user.role === 'citizen') {
+    // Staff have no Live Tracking, and a requested deletion would later remove the staff account.
+    if (user.deletionRequestedAt || (await lockOpenIncident(transaction, user.id))) {
+      throw new ApiError('user_has_open_incident', `User ${user.id} has an open incident`);
+    }
+    return;
+  }
+  if (user.role === 'dispatcher' && !(await hasOtherDispatcher(transaction, user.id))) {
+    throw new ApiError('last_dispatcher', `User ${user.id} is the only dispatcher`);
+  }
+  await leaveCrew(write, user.id);
+  // As a citizen's, the user's expired tokens would be valid again.
+  await deleteExpiredSessions(transaction, now);
+}
+
+/** The caller holds `lockRoles` and the lock of `user`. */
+export async function applyRoleChange(
+  write: EventScope,
+  actorId: string | null,
+  user: UserRow,
+  role: Role,
+): Promise<UserRow> {
+  if (user.role === role) return user;
+  await leaveCurrentRole(write, user);
+  // Its entries open screens of the previous role.
+  await deleteInbox(write.transaction, user.id);
+  await recordAudit(write, actorId, 'user.role_changed', user.id, { role });
+  write.closeSockets({ userId: user.id });
+  write.publishEvent({ roles: ['dispatcher'] }, { type: 'staff_changed' });
+  // A verified citizen needs a village, and staff can work without a profile.
+  const verification = user.villageCode ? user.verification : 'unverified';
+  return updateUser(write.transaction, user.id, { role, verification });
+}

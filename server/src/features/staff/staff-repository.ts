@@ -1,0 +1,34 @@
+import type { StaffMember } from '@dispatch/common/api/staff';
+import { sql } from 'kysely';
+import type { Database } from '../../database/database';
+
+/** Serializes changes of roles and crews, which share no row. Take it before any other lock. */
+export async function lockRoles(transaction: Database): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtextextended('roles', 0))`.execute(transaction);
+}
+
+export function listStaff(database: Database): Promise<StaffMember[]> {
+  return database
+    .selectFrom('users')
+    .leftJoin('crewMembers', 'crewMembers.userId', 'users.id')
+    .leftJoin('units', 'units.id', 'crewMembers.unitId')
+    .select(['users.id', 'phone', 'fullName', 'role', 'units.name as unitName'])
+    .where('role', '<>', 'citizen')
+    .orderBy('role')
+    .orderBy('fullName')
+    .execute();
+}
+
+export async function hasOtherDispatcher(database: Database, userId: string): Promise<boolean> {
+  const dispatcher = await database
+    .selectFrom('users')
+    .select('id')
+    .where('role', '=', 'dispatcher')
+    .where('id', '<>', userId)
+    .executeTakeFirst();
+  return dispatcher !== undefined;
+}
+
+export async function deleteInbox(database: Database, userId: string): Promise<void> {
+  await database.deleteFrom('notifications').where('userId', '=', userId).execute();
+}
