@@ -1,0 +1,1 @@
+export { HotlinesTabScreen as default } from '../../../features/hotlines/hotlines-screen';

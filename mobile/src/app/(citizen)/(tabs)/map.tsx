@@ -1,0 +1,1 @@
+export { PublicMapScreen as default } from '../../../features/public-map/public-map-screen';

@@ -1,0 +1,1 @@
+export { HistoryEntryScreen as default } from '../../../features/history/history-entry-screen';

@@ -1,0 +1,1 @@
+export { SendingScreen as default } from '../../../features/sos/sending-screen';

@@ -1,0 +1,1 @@
+export { AlertDeskScreen as default } from '../../../features/alert-desk/alert-desk-screen';

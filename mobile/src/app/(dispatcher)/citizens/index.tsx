@@ -1,0 +1,1 @@
+export { CitizenSearchScreen as default } from '../../../features/review/citizen-search-screen';

@@ -1,0 +1,1 @@
+export { IncidentMapScreen as default } from '../../../features/dispatch/incident-map-screen';

@@ -1,0 +1,1 @@
+export { LogCallScreen as default } from '../../features/calls/log-call-screen';

@@ -1,0 +1,1 @@
+export { ManagedAlertScreen as default } from '../../../features/alert-desk/managed-alert-screen';

@@ -1,0 +1,1 @@
+export { AlertEditor as default } from '../../../features/alert-desk/alert-editor';

@@ -1,0 +1,1 @@
+export { HotlineFormScreen as default } from '../../../features/hotline-editor/hotline-form-screen';

@@ -1,0 +1,1 @@
+export { ManagedHotlinesScreen as default } from '../../../features/hotline-editor/managed-hotlines-screen';

@@ -1,0 +1,1 @@
+export { OfficeNumbersScreen as default } from '../../features/hotline-editor/office-numbers-screen';

@@ -1,0 +1,1 @@
+export { RoadClosuresScreen as default } from '../../features/road-closures/road-closures-screen';

@@ -1,0 +1,1 @@
+export { StationEditorScreen as default } from '../../../features/fleet/station-editor-screen';

@@ -1,0 +1,1 @@
+export { ResponderLayout as default } from '../../features/assignment/responder-layout';

@@ -1,0 +1,1 @@
+export { DutyCheckScreen as default } from '../../features/duty/duty-check-screen';

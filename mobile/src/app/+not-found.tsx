@@ -1,0 +1,1 @@
+export { FirstRouteRedirect as default } from '../features/shell/root-navigator';

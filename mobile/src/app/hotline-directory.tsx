@@ -1,0 +1,1 @@
+export { HotlineDirectoryScreen as default } from '../features/hotlines/hotlines-screen';

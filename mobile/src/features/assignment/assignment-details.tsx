@@ -1,0 +1,83 @@
+import { formatCoordinates } from '@dispatch/common/domain/coordinates';
+import Hospital from 'lucide-react-native/icons/hospital';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDateFormat } from '../../i18n/use-date-format';
+import { Button } from '../../ui/button';
+import { Card, CardList, Section } from '../../ui/card';
+import { IconTile } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { AccountButtons } from '../duty/account-buttons';
+import { CallDispatchButton } from '../hotlines/call-dispatch-button';
+import { CallerCard } from '../incident/caller-card';
+import { formatIncidentVillage, formatLocationSource } from '../incident/incident-text';
+import { Timeline } from '../incident/timeline';
+import { IncidentMedia } from '../media/incident-media';
+import { Text } from '../../ui/text';
+import type { SheetName } from './assignment-view';
+import { IncidentBrief } from './incident-brief';
+import { LinkedPins } from './linked-pins';
+import type { ActiveAssignment } from './use-active-assignment';
+
+interface AssignmentDetailsProps extends ActiveAssignment {
+  onOpenSheet: (name: SheetName) => void;
+}
+
+export function AssignmentDetails({
+  assignment,
+  incident,
+  onOpenSheet,
+}: AssignmentDetailsProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime } = useDateFormat();
+  const { status } = assignment;
+  return (
+    <>
+      <Card>
+        <IncidentBrief incident={incident} />
+      </Card>
+      <CardList>
+        <ListRow
+          leading={<IconTile icon={MapPin} tone={incident.isLowAccuracy ? 'warning' : 'success'} />}
+          title={formatLocationSource(t, incident)}
+          subtitle={formatIncidentVillage(t, incident)}
+        >
+          <Text variant="secondary" selectable>
+            {formatCoordinates(incident)} · {formatTime(incident.locatedAt)}
+          </Text>
+        </ListRow>
+      </CardList>
+      <CallerCard incident={incident} />
+      <IncidentMedia incident={incident} />
+      <Section title={t('assignment.timeline')}>
+        <Card>
+          <Timeline updates={incident.updates} />
+        </Card>
+      </Section>
+      <LinkedPins incident={incident} />
+      {status === 'transporting' && (
+        <Button
+          label={t('assignment.hospital.change')}
+          icon={Hospital}
+          variant="outline"
+          onPress={() => onOpenSheet('hospital')}
+        />
+      )}
+      {status !== 'dispatched' && (
+        <Button
+          label={t('assignment.decline.title')}
+          variant="dangerOutline"
+          onPress={() => onOpenSheet('decline')}
+        />
+      )}
+      <Row gap={8}>
+        <Column flex={1}>
+          <CallDispatchButton label={t('duty.callDispatch')} variant="outline" />
+        </Column>
+        <AccountButtons />
+      </Row>
+    </>
+  );
+}

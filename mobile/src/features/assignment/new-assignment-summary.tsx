@@ -1,0 +1,78 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatAge, formatDistance } from '../../i18n/format';
+import { Badge } from '../../ui/badge';
+import { Divider } from '../../ui/card';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { useIsShortScreen } from '../../ui/use-is-short-screen';
+import { useAgeMs } from '../../ui/use-now';
+import { formatEtaMinutes, formatIncidentVillage } from '../incident/incident-text';
+import { IncidentBrief } from './incident-brief';
+import { SceneBadges } from './scene-badges';
+import type { ActiveAssignment } from './use-active-assignment';
+
+function AssignmentAge({ assignment, incident }: ActiveAssignment): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Text variant="secondary" isTabular>
+      #{incident.number} · {formatAge(t, useAgeMs(assignment.createdAt))}
+    </Text>
+  );
+}
+
+function LabeledValue({ value, label }: { value: string; label: string }): ReactNode {
+  return (
+    <Column accessible style={{ flexGrow: 1 }}>
+      <Text variant="heading">{value}</Text>
+      <Text variant="secondary">{label}</Text>
+    </Column>
+  );
+}
+
+export function NewAssignmentSummary(active: ActiveAssignment): ReactNode {
+  const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
+  const { incident } = active;
+  const { estimate } = active.assignment;
+  const { accuracyM, locationSource } = incident;
+  return (
+    <>
+      <Row gap={8} justify="space-between" isWrapping role="alert" aria-live="assertive">
+        <Badge tone="danger" icon={BellRing} label={t('assignment.new')} />
+        <Column aria-live="off">
+          <AssignmentAge {...active} />
+        </Column>
+      </Row>
+      <Column gap={2}>
+        <Text role="heading" variant={isShortScreen ? 'heading' : 'title'}>
+          {formatIncidentVillage(t, incident)}
+        </Text>
+        {locationSource !== 'gps' && !isShortScreen && (
+          <Text color="textSecondary">{t(`incident.locationSource.${locationSource}`)}</Text>
+        )}
+      </Column>
+      <IncidentBrief incident={incident} maxLineCount={isShortScreen ? 1 : 2} />
+      <SceneBadges {...active} />
+      {!isShortScreen && <Divider />}
+      <Row gap={12} align="flex-start" isWrapping>
+        {estimate && (
+          <>
+            <LabeledValue
+              value={t('common.minutes', { minutes: formatEtaMinutes(estimate) })}
+              label={t(`assignment.etaSource.${estimate.etaSource}`)}
+            />
+            <LabeledValue
+              value={formatDistance(t, estimate.distanceM)}
+              label={t('assignment.distance')}
+            />
+          </>
+        )}
+        {accuracyM !== null && (
+          <LabeledValue value={formatDistance(t, accuracyM)} label={t('assignment.accuracy')} />
+        )}
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import { type OfficeNumbers, officeNumbersSchema } from '@dispatch/common/api/hotlines';
+import { formatPhoneNumber } from '@dispatch/common/domain/phone-number';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDirectoryMutation, useHotlineDirectory } from '../../queries/hotline-queries';
+import { saveOfficeNumbers } from '../../services/api/hotline-endpoints';
+import { navigateBack } from '../../ui/back-button';
+import { Button } from '../../ui/button';
+import { ErrorBanner } from '../../ui/error-banner';
+import { createFormResolver } from '../../ui/form-resolver';
+import { QueryFallback } from '../../ui/query-state';
+import { Screen } from '../../ui/screen';
+import { ScreenHeader } from '../../ui/screen-header';
+import { ListSkeleton } from '../../ui/skeleton';
+import { FormTextField } from '../../ui/text-field';
+import { showToast } from '../../ui/toast';
+import { useDiscardConfirmation } from '../../ui/use-discard-confirmation';
+
+function OfficeNumbersForm({ numbers }: { numbers: OfficeNumbers }): ReactNode {
+  const { t } = useTranslation();
+  const form = useForm<OfficeNumbers>({
+    defaultValues: {
+      dispatchNumber: formatPhoneNumber(numbers.dispatchNumber ?? ''),
+      smsNumber: formatPhoneNumber(numbers.smsNumber ?? ''),
+    },
+    resolver: createFormResolver(officeNumbersSchema),
+  });
+  const { discardSheet, allowNavigation } = useDiscardConfirmation(form.formState.isDirty);
+  const saveMutation = useDirectoryMutation(saveOfficeNumbers);
+
+  function closeForm(): void {
+    showToast('success', t('hotlines.office.saved'));
+    allowNavigation();
+    navigateBack();
+  }
+  const submitForm = form.handleSubmit((request) =>
+    saveMutation.mutate(request, { onSuccess: closeForm }),
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('hotlines.office.title')} />}
+      footer={
+        <>
+          <ErrorBanner error={saveMutation.error} />
+          <Button
+            label={t('common.save')}
+            onPress={submitForm}
+            isLoading={saveMutation.isPending}
+          />
+        </>
+      }
+    >
+      <FormTextField
+        control={form.control}
+        name="dispatchNumber"
+        label={t('hotlines.office.dispatchLabel')}
+        hint={t('hotlines.office.dispatchHint')}
+        invalidMessage={t('hotlines.editor.numberInvalid')}
+        keyboardType="phone-pad"
+      />
+      <FormTextField
+        control={form.control}
+        name="smsNumber"
+        label={t('hotlines.office.smsLabel')}
+        hint={t('hotlines.office.smsHint')}
+        invalidMessage={t('signIn.phoneInvalid')}
+        keyboardType="phone-pad"
+      />
+      {discardSheet}
+    </Screen>
+  );
+}
+
+export function OfficeNumbersScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useHotlineDirectory();
+  if (query.data) return <OfficeNumbersForm numbers={query.data} />;
+  return (
+    <Screen header={<ScreenHeader title={t('hotlines.office.title')} />}>
+      <QueryFallback query={query} skeleton={<ListSkeleton rowCount={2} />} />
+    </Screen>
+  );
+}

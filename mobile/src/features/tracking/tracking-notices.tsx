@@ -1,0 +1,54 @@
+import type { Timestamp } from '@dispatch/common/api/fields';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Headset from 'lucide-react-native/icons/headset';
+import Info from 'lucide-react-native/icons/info';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDateFormat } from '../../i18n/use-date-format';
+import { Banner } from '../../ui/banner';
+import { useAnnouncement } from '../../ui/use-announcement';
+import type { CancellationState } from './cancellation-state';
+
+export function CancellationNotice({ state }: { state: CancellationState }): ReactNode {
+  const { t } = useTranslation();
+  const title = t(`tracking.cancellation.${state}`);
+  useAnnouncement(title);
+  return (
+    <Banner
+      tone={state === 'queued' ? 'warning' : 'neutral'}
+      icon={state === 'queued' ? CloudOff : Info}
+      title={title}
+      message={t(`tracking.cancellationDetail.${state}`)}
+    />
+  );
+}
+
+export function OtherSceneNotice(): ReactNode {
+  const { t } = useTranslation();
+  const title = t('tracking.otherScene');
+  useAnnouncement(title);
+  return (
+    <Banner tone="warning" icon={MapPin} title={title} message={t('tracking.otherSceneDetail')} />
+  );
+}
+
+interface DispatcherMessageProps {
+  text: string;
+  createdAt: Timestamp;
+}
+
+export function DispatcherMessage({ text, createdAt }: DispatcherMessageProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime } = useDateFormat();
+  const title = t('incident.timeline.dispatcher_message');
+  useAnnouncement(`${title}. ${text}`);
+  return (
+    <Banner
+      tone="progress"
+      icon={Headset}
+      title={`${title} · ${formatTime(createdAt)}`}
+      message={text}
+    />
+  );
+}

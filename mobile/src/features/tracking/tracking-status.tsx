@@ -1,0 +1,95 @@
+import {
+  findPrimaryAssignment,
+  type IncidentProgress,
+} from '@dispatch/common/domain/incident-progress';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Divider } from '../../ui/card';
+import { IconTile } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { StepBar } from '../../ui/step-bar';
+import { Text } from '../../ui/text';
+import { useAnnouncement } from '../../ui/use-announcement';
+import { EtaTile } from '../incident/eta-tile';
+import { PROGRESS_APPEARANCES, type StatusAppearance } from '../incident/progress-appearance';
+import { AssignedUnitRow } from './assigned-unit-row';
+import {
+  formatDetail,
+  formatHeadline,
+  isAcknowledgementOverdue,
+  isPositionStale,
+  type TrackedProgress,
+} from './tracking-text';
+
+/** A linked report never reaches "Arrived": the units may be at another house. */
+const STEP_INDEXES: Partial<Record<IncidentProgress, number>> = {
+  submitted: 0,
+  acknowledged: 1,
+  finding_unit: 1,
+  dispatched: 2,
+  en_route: 3,
+  area_en_route: 3,
+  area_on_scene: 3,
+  on_scene: 4,
+  transporting: 4,
+};
+
+/** A request that was closed without help gets no green check. */
+function getAppearance({ progress, outcome }: TrackedProgress): StatusAppearance {
+  const isUnassisted = progress === 'resolved' && outcome !== 'assisted';
+  return isUnassisted ? { icon: Info, tone: 'neutral' } : PROGRESS_APPEARANCES[progress];
+}
+
+interface TrackingStatusProps {
+  incident: TrackedProgress;
+  nowMs: number;
+  isPractice?: boolean;
+}
+
+/** The headline, ETA, steps and units. A screen reader hears each new headline. */
+export function TrackingStatus({ incident, nowMs, isPractice }: TrackingStatusProps): ReactNode {
+  const { t } = useTranslation();
+  const { progress, assignments } = incident;
+  const assignment = findPrimaryAssignment(assignments);
+  const stepIndex = STEP_INDEXES[progress];
+  const realHeadline = formatHeadline(t, incident);
+  const headline = isPractice ? t('practice.headline', { headline: realHeadline }) : realHeadline;
+  const detail = formatDetail(t, incident, nowMs);
+  const isOverdue = isAcknowledgementOverdue(incident, nowMs);
+  // A computed ETA is a travel time, which says nothing until the unit has left.
+  const hasEta = progress === 'en_route' || assignment?.estimate?.etaSource === 'dispatcher';
+  useAnnouncement(isOverdue ? detail : headline);
+
+  return (
+    <>
+      <Row gap={12}>
+        <Column flex={1} gap={2}>
+          <Text role="heading" variant="heading">
+            {headline}
+          </Text>
+          <Text
+            variant={isOverdue ? 'secondaryStrong' : 'secondary'}
+            color={isOverdue ? 'danger' : 'textSecondary'}
+          >
+            {detail}
+          </Text>
+        </Column>
+        {hasEta && assignment?.estimate ? (
+          <EtaTile estimate={assignment.estimate} isStale={isPositionStale(assignment, nowMs)} />
+        ) : (
+          <IconTile {...getAppearance(incident)} size={52} />
+        )}
+      </Row>
+      {stepIndex !== undefined && (
+        <StepBar labels={t('tracking.steps', { returnObjects: true })} currentIndex={stepIndex} />
+      )}
+      {assignment && (
+        <>
+          <Divider />
+          <AssignedUnitRow assignment={assignment} />
+        </>
+      )}
+    </>
+  );
+}
