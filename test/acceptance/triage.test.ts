@@ -1,0 +1,65 @@
+import { expect, test } from 'vitest';
+import { setUpAcceptanceTest } from '../support/acceptance';
+import { postLinks } from '../support/dispatch-fixtures';
+import { createDispatchedIncident, getIncident, submitSos } from '../support/incident-fixtures';
+
+const { server, openPhone } = await setUpAcceptanceTest();
+
+async function openIncident() {
+  const { incident, dispatcher: account } = await createDispatchedIncident(server);
+  const dispatcher = await openPhone({ account, path: `/incidents/${incident.id}` });
+  return { account, dispatcher, incident, readIncident: () => getIncident(account, incident) };
+}
+
+test('marks an incident urgent', async () => {
+  const { dispatcher, readIncident } = await openIncident();
+
+  await dispatcher.tapButton('More');
+  await dispatcher.tapButton('Mark urgent');
+
+  await expect.poll(readIncident).toMatchObject({ triage: { isUrgent: true } });
+});
+
+test('changes the type of an SOS', async () => {
+  const { dispatcher, readIncident } = await openIncident();
+
+  await dispatcher.tapButton('More');
+  await dispatcher.tapButton('Change type');
+  await dispatcher.page.getByText('Fire', { exact: true }).click();
+
+  await expect.poll(readIncident).toMatchObject({ type: 'fire' });
+});
+
+test('saves a staff-only note', async () => {
+  const { dispatcher, readIncident } = await openIncident();
+
+  await dispatcher.tapButton('More');
+  await dispatcher.tapButton('Staff note');
+  await dispatcher.page.getByRole('textbox').fill('Dog at the gate');
+  await dispatcher.tapButton('Save note');
+
+  await expect
+    .poll(async () => (await readIncident()).updates.at(-1))
+    .toMatchObject({ text: 'Dog at the gate', visibility: 'staff' });
+});
+
+test('replaces the assigned unit', async () => {
+  await server.createUnit({ name: 'Ambulance 3', plate: 'DEMO 103' });
+  const { dispatcher, readIncident } = await openIncident();
+
+  await dispatcher.tapButton('Replace Ambulance 2');
+  await dispatcher.tapButton('Assign Ambulance 3');
+
+  await expect.poll(readIncident).toMatchObject({ assignments: [{ unitName: 'Ambulance 3' }] });
+});
+
+test('unlinks a linked report', async () => {
+  const { account, dispatcher, incident, readIncident } = await openIncident();
+  await postLinks(account, incident, [await submitSos(await server.createCitizen())]);
+
+  await dispatcher.tapButton(/1 linked report/);
+  await dispatcher.page.getByRole('checkbox').last().click();
+  await dispatcher.tapButton('Unlink selected (1)');
+
+  await expect.poll(readIncident).toMatchObject({ linkedReports: [] });
+});
