@@ -12,6 +12,7 @@ export const ERROR_STATUS_CODES = {
   not_found: 404,
   invalid_status_change: 409,
   incident_closed: 409,
+  unseen_request: 409,
   request_cancelled: 409,
   no_active_assignment: 409,
   unit_already_assigned: 409,

@@ -11,6 +11,7 @@ import {
   accuracySchema,
   contactNumberSchema,
   createTextSchema,
+  idSchema,
   latSchema,
   lngSchema,
   MAX_NAME_LENGTH,
@@ -117,6 +118,8 @@ export const incidentListQuerySchema = Joi.object<IncidentListQuery, true>({
 export interface StatusRequest {
   status: IncidentStatus;
   outcome?: IncidentOutcome;
+  /** The last timeline entry that the dispatcher saw. A later SOS or report fails a closure. */
+  lastSeenUpdateId?: string;
 }
 
 export const statusSchema = Joi.object<StatusRequest, true>({
@@ -124,6 +127,7 @@ export const statusSchema = Joi.object<StatusRequest, true>({
   outcome: Joi.string()
     .valid(...INCIDENT_OUTCOMES)
     .optional(),
+  lastSeenUpdateId: idSchema.optional(),
 });
 
 export interface NoteRequest {

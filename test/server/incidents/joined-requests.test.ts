@@ -18,6 +18,14 @@ const REPORT_FOR_SOMEONE_ELSE = {
   ...DEMO_LOCATIONS.hospital,
 };
 
+/** Sends `status` as a dispatcher whose screen shows `seenIncident`. */
+function postClosure(dispatcher, seenIncident, status) {
+  return dispatcher.post(`/incidents/${seenIncident.id}/status`, {
+    status,
+    lastSeenUpdateId: seenIncident.updates.at(-1).id,
+  });
+}
+
 test("keeps the type, description and pin of the reporter's own SOS after a report for someone else", async () => {
   const { citizen } = await createSubmittedIncident(server);
 
@@ -65,4 +73,40 @@ test('resolves the incident when its unit completes after a second SOS is acknow
   await postCrewStatus(unit.crew, assignment, 'completed');
 
   expect((await getIncident(dispatcher, incident)).status).toBe('resolved');
+});
+
+test.each([
+  ['resolved', 'repeated_sos', {}],
+  ['false_alarm', 'report_added', REPORT_FOR_SOMEONE_ELSE],
+])('returns 409 for %s when a %s entry is unseen', async (status, attentionReason, request) => {
+  const { citizen, dispatcher, incident } = await createDispatchedIncident(server);
+  const seenIncident = await getIncident(dispatcher, incident);
+  await submitSos(citizen, request);
+
+  const response = await postClosure(dispatcher, seenIncident, status);
+
+  expect(response).toMatchObject({
+    status: 409,
+    body: { code: 'unseen_request', details: { status: 'dispatched', attentionReason } },
+  });
+});
+
+test('closes the incident when the dispatcher has seen its second SOS', async () => {
+  const { citizen, dispatcher, incident } = await createSubmittedIncident(server);
+  await submitSos(citizen);
+  const seenIncident = await getIncident(dispatcher, incident);
+
+  const response = await postClosure(dispatcher, seenIncident, 'resolved');
+
+  expect(response.body.status).toBe('resolved');
+});
+
+test('closes the incident when the unseen timeline entries hold no request', async () => {
+  const { dispatcher, incident, unit, assignment } = await createDispatchedIncident(server);
+  const seenIncident = await getIncident(dispatcher, incident);
+  await postCrewStatus(unit.crew, assignment, 'en_route');
+
+  const response = await postClosure(dispatcher, seenIncident, 'resolved');
+
+  expect(response.body.status).toBe('resolved');
 });

@@ -1,3 +1,5 @@
+import type { StatusRequest } from '@dispatch/common/api/incident-requests';
+import type { Incident } from '@dispatch/common/api/incidents';
 import { FALSE_ALARM_LIMIT } from '@dispatch/common/api/users';
 import {
   INCIDENT_OUTCOMES,
@@ -5,6 +7,7 @@ import {
   isStatusAfter,
 } from '@dispatch/common/domain/incident-status';
 import { INCIDENT_TYPES } from '@dispatch/common/domain/incident-type';
+import type { UseMutationResult } from '@tanstack/react-query';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
@@ -55,16 +58,25 @@ function ClosureEffects({
   );
 }
 
+function useClosure({
+  incident,
+  onClose,
+}: IncidentSheetProps): UseMutationResult<Incident, Error, StatusRequest> {
+  // The sheet covers the timeline, so an entry that arrives while it is open has not been seen.
+  const [lastSeenUpdateId] = useState(incident.updates.at(-1)?.id);
+  return useDispatchMutation(
+    (api, request) => changeIncidentStatus(api, incident.id, { ...request, lastSeenUpdateId }),
+    onClose,
+  );
+}
+
 export function ResolveSheet({ incident, onClose }: IncidentSheetProps): ReactNode {
   const { t } = useTranslation();
   const hasArrived = isStatusAfter(incident.status, 'en_route');
   const [outcome, setOutcome] = useState<IncidentOutcome | undefined>(
     hasArrived ? 'assisted' : undefined,
   );
-  const closure = useDispatchMutation(
-    (api) => changeIncidentStatus(api, incident.id, { status: 'resolved', outcome }),
-    onClose,
-  );
+  const closure = useClosure({ incident, onClose });
   return (
     <ModalSheet
       title={t('dispatch.resolveTitle', { number: incident.number })}
@@ -76,7 +88,7 @@ export function ResolveSheet({ incident, onClose }: IncidentSheetProps): ReactNo
             label={t('dispatch.resolveConfirm')}
             isDisabled={!outcome}
             isLoading={closure.isPending}
-            onPress={closure.mutate}
+            onPress={() => closure.mutate({ status: 'resolved', outcome })}
           />
         </>
       }
@@ -96,10 +108,7 @@ export function ResolveSheet({ incident, onClose }: IncidentSheetProps): ReactNo
 
 export function FalseAlarmSheet({ incident, onClose }: IncidentSheetProps): ReactNode {
   const { t } = useTranslation();
-  const closure = useDispatchMutation(
-    (api) => changeIncidentStatus(api, incident.id, { status: 'false_alarm' }),
-    onClose,
-  );
+  const closure = useClosure({ incident, onClose });
   const reachesLimit = (incident.reporter?.falseAlarmCount ?? 0) + 1 >= FALSE_ALARM_LIMIT;
   return (
     <ConfirmSheet
@@ -108,7 +117,7 @@ export function FalseAlarmSheet({ incident, onClose }: IncidentSheetProps): Reac
         incident.reporter ? 'dispatch.falseAlarmMessage' : 'dispatch.falseAlarmCallMessage',
       )}
       confirmLabel={t('dispatch.falseAlarmConfirm')}
-      onConfirm={closure.mutate}
+      onConfirm={() => closure.mutate({ status: 'false_alarm' })}
       onClose={onClose}
       isLoading={closure.isPending}
       error={closure.error}

@@ -7,6 +7,7 @@ import {
   type IncidentStatus,
   isStatusAfter,
 } from '@dispatch/common/domain/incident-status';
+import type { Database } from '../../database/database';
 import type { IncidentRow } from '../../database/tables/incident-tables';
 import { runWrite, type Write } from '../../database/write';
 import { ApiError } from '../../http/api-error';
@@ -21,6 +22,7 @@ import { getVisibleIncident } from './incident-access';
 import { assertIncidentOpen, changeIncident } from './incident-change';
 import { lockIncident } from './incident-repository';
 import { acknowledgeIncident, closeIncident } from './status-transitions';
+import { listUpdates } from './timeline-repository';
 
 function isStatusAllowed(role: Role, status: IncidentStatus): boolean {
   switch (role) {
@@ -47,6 +49,21 @@ function assertTransition(incident: IncidentRow, status: IncidentStatus): void {
         status: incident.status,
       },
     );
+  }
+}
+
+/** A closure also ends each SOS and report that has joined the incident. */
+async function assertNoUnseenRequest(
+  transaction: Database,
+  { id, number, status, attentionReason }: IncidentRow,
+  lastSeenUpdateId: string,
+): Promise<void> {
+  const updates = await listUpdates(transaction, id);
+  const lastSeenIndex = updates.findIndex((update) => update.id === lastSeenUpdateId);
+  const unseenUpdates = updates.slice(lastSeenIndex + 1);
+  if (unseenUpdates.some(({ kind }) => kind === 'repeated_sos' || kind === 'report_added')) {
+    const message = `A request joined incident ${number} after update ${lastSeenUpdateId}`;
+    throw new ApiError('unseen_request', message, { status, attentionReason });
   }
 }
 
@@ -82,7 +99,7 @@ export function changeStatus(
   context: ServerContext,
   caller: Caller,
   incidentId: string,
-  { status, outcome }: StatusRequest,
+  { status, outcome, lastSeenUpdateId }: StatusRequest,
 ): Promise<void> {
   return runWrite(context, async (write) => {
     const { transaction } = write;
@@ -108,6 +125,7 @@ export function changeStatus(
       await recordAudit(write, caller.id, 'incident.status_changed', incidentId, { status });
       return changeIncident(write, incident, () => acknowledgeIncident(write, caller, incident));
     }
+    if (lastSeenUpdateId) await assertNoUnseenRequest(transaction, incident, lastSeenUpdateId);
     if (status === 'false_alarm' && reporter) {
       await recordFalseAlarm(write, context.settings.SERVER_SECRET, reporter);
     }
