@@ -1,6 +1,7 @@
 import { DAY_MS, SECOND_MS } from '@dispatch/common/domain/durations';
 import { uploadVerificationPhoto } from '@dispatch/dev/server/verification-fixtures';
 import { deleteExpiredPhotosTask } from '@dispatch/server/features/verification/photo-service';
+import { readEncryptedPhoto } from '@dispatch/server/features/verification/photo-storage';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { createPendingCitizen, postDecision } from '../../support/account-fixtures';
@@ -45,6 +46,17 @@ test("stores none of a photo's plaintext", async () => {
   const files = await Promise.all(keys.map(server.context.mediaStorage.readFile));
 
   expect(files.map((file) => file.includes(photo.subarray(0, 16)))).toEqual([false, false]);
+});
+
+test('refuses to read a photo of an unknown format version', async () => {
+  const { mediaStorage } = server.context;
+  await createPendingCitizen(server);
+  const [storageKey] = await listStoredKeys(server);
+  const content = await mediaStorage.readFile(storageKey);
+  content[0] = 2;
+  await mediaStorage.writeFile(storageKey, content);
+
+  await expect(readEncryptedPhoto(server.context, storageKey)).rejects.toThrow('format version 2');
 });
 
 test('audits each view under the dispatcher who got the link', async () => {

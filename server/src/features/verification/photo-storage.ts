@@ -43,6 +43,9 @@ export async function readEncryptedPhoto(
   storageKey: string,
 ): Promise<Buffer> {
   const content = await context.mediaStorage.readFile(storageKey);
+  if (content[0] !== FORMAT_VERSION) {
+    throw new Error(`${storageKey} has unknown format version ${content[0]}`);
+  }
   const iv = content.subarray(1, TAG_OFFSET);
   const decipher = createDecipheriv(CIPHER, deriveEncryptionKey(context, storageKey), iv);
   decipher.setAuthTag(content.subarray(TAG_OFFSET, CIPHERTEXT_OFFSET));
