@@ -19,6 +19,14 @@ beforeEach(async () => {
 
 const getVerification = async (user) => (await getCurrentUser(user)).verification;
 
+async function recreateAccount() {
+  await citizen.delete('/me');
+  const newAccount = await signInByCode(server, citizen.phone);
+  await putProfile(server, newAccount);
+  await postDecision(dispatcher, newAccount);
+  return newAccount;
+}
+
 test.each([
   [2, 'verified'],
   [3, 'pending'],
@@ -66,14 +74,22 @@ test('keeps the count when a changed name is accepted', async () => {
 
 test('keeps the count when the account is deleted and its number signs up again', async () => {
   await raiseFalseAlarms(dispatcher, citizen, 2);
-  await citizen.delete('/me');
-  const newAccount = await signInByCode(server, citizen.phone);
-  await putProfile(server, newAccount);
-  await postDecision(dispatcher, newAccount);
+  const newAccount = await recreateAccount();
 
   await raiseFalseAlarms(dispatcher, newAccount, 1);
 
   expect(await getVerification(newAccount)).toBe('pending');
+});
+
+test('restarts the count when a recreated account is suspended and then verified', async () => {
+  await raiseFalseAlarms(dispatcher, citizen, 2);
+  const newAccount = await recreateAccount();
+  await raiseFalseAlarms(dispatcher, newAccount, 1);
+  await postDecision(dispatcher, newAccount);
+
+  await raiseFalseAlarms(dispatcher, newAccount, 1);
+
+  expect(await getVerification(newAccount)).toBe('verified');
 });
 
 test("deletes the hash of a deleted account's number after 30 days", async () => {

@@ -38,19 +38,26 @@ export async function recordFalseAlarm(
   reporter: UserRow,
 ): Promise<void> {
   const { transaction, now } = write;
+  const phoneHash = hashPhone(secret, reporter.phone);
   await transaction
     .insertInto('falseAlarms')
-    .values({ phoneHash: hashPhone(secret, reporter.phone), userId: reporter.id, createdAt: now })
+    .values({ phoneHash, userId: reporter.id, createdAt: now })
     .execute();
   const falseAlarmCount = await countFalseAlarms(transaction, secret, reporter.phone, now);
   if (falseAlarmCount < FALSE_ALARM_LIMIT || reporter.verification !== 'verified') return;
 
+  // The review covers the rows of a deleted account too, so its approval must clear them.
+  await transaction
+    .updateTable('falseAlarms')
+    .set({ userId: reporter.id })
+    .where('phoneHash', '=', phoneHash)
+    .execute();
   await requestReview(write, reporter.id, 'false_alarms');
   await recordAudit(write, null, 'user.suspended', reporter.id, { falseAlarmCount });
   await write.notifier.sendAccountNotification(reporter.id, 'verification_suspended');
 }
 
-/** Rows of a deleted account with the same number have no `userId`, so they stay. */
+/** Rows of a deleted account with the same number stay, unless they have suspended this one. */
 export async function clearFalseAlarms(database: Database, userId: string): Promise<void> {
   await database.deleteFrom('falseAlarms').where('userId', '=', userId).execute();
 }
