@@ -1,8 +1,8 @@
 import type { InboxNotification } from '@dispatch/common/api/notifications';
 
-/** A payload about one person has a `userId`, by which account deletion finds it. */
+/** Account deletion finds a payload with personal data by its `userId` or `incidentId`. */
 export interface JobPayloads {
-  send_sms: { userId: string; phone: string; text: string };
+  send_sms: { userId: string; incidentId?: string; phone: string; text: string };
   send_push: { userId: string; notificationId: string };
   fan_out_alert: { notification: InboxNotification; villageCodes: string[] };
   send_alert_push: { notification: InboxNotification; sessionIds: string[] };

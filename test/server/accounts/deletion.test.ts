@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import { RECEIPT_TIMEOUT_MS } from '@dispatch/common/api/assignments';
 import { CLOSE_CODE_UNAUTHENTICATED } from '@dispatch/common/api/events';
 import { drawSelfie } from '@dispatch/dev/demo-media/demo-pictures';
 import { renderPhoto } from '@dispatch/dev/demo-media/render-photo';
 import { DEMO_LOCATIONS } from '@dispatch/dev/demo-province/demo-locations';
 import { submitVerificationPhotos } from '@dispatch/dev/server/verification-fixtures';
+import { escalateUnconfirmedAssignmentsTask } from '@dispatch/server/features/assignments/receipt-service';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { postDecision, putProfile, signInByCode } from '../../support/account-fixtures';
+import { logCall, postLinks } from '../../support/dispatch-fixtures';
 import { connectSocket } from '../../support/event-socket';
 import { readSuccessBody } from '../../support/http-client';
 import {
@@ -17,6 +20,7 @@ import {
   postStatus,
   submitSos,
 } from '../../support/incident-fixtures';
+import { sendWhileIncidentLocked } from '../../support/lock-contention';
 import { listStoredKeys, storeMedia } from '../../support/media-fixtures';
 import { setUpTestServer } from '../../support/test-server';
 
@@ -71,6 +75,8 @@ async function createCitizenWithHistory() {
     visibility: 'staff',
   });
   await readSuccessBody(postAssignment(dispatcher, sos, await server.createUnit()));
+  server.clock.advance(RECEIPT_TIMEOUT_MS);
+  await escalateUnconfirmedAssignmentsTask.run(server.context);
   await readSuccessBody(
     citizen.put('/me/position', { ...LOCATION, accuracyM: 5, recordedAt: new Date() }),
   );
@@ -168,4 +174,29 @@ test('keeps an open incident readable after its dispatcher deletes their account
   await readSuccessBody(dispatcher.delete('/me'));
 
   expect((await getIncident(otherDispatcher, incident)).status).toBe('dispatched');
+});
+
+test('deletes a dispatcher while another links the incidents that they handle', async () => {
+  const [handler, dispatcher] = [await server.createDispatcher(), await server.createDispatcher()];
+  const [primary, report] = [await logCall(handler), await logCall(handler)];
+
+  const responses = await sendWhileIncidentLocked(server, report, [
+    () => postLinks(dispatcher, primary, [report]),
+    () => handler.delete('/me'),
+  ]);
+
+  expect(responses.map((response) => response.status)).toEqual([200, 200]);
+});
+
+test("accepts a citizen's deletion while their SOS is being linked to their call", async () => {
+  const [citizen, dispatcher] = [await server.createCitizen(), await server.createDispatcher()];
+  const sos = await submitSos(citizen);
+  const call = await logCall(dispatcher, { contactPhone: citizen.phone });
+
+  const responses = await sendWhileIncidentLocked(server, sos, [
+    () => citizen.delete('/me'),
+    () => postLinks(dispatcher, call, [sos]),
+  ]);
+
+  expect(responses.map((response) => response.status)).toEqual([200, 200]);
 });

@@ -9,6 +9,7 @@ import { readSuccessBody } from '../../support/http-client';
 import {
   createDispatchedIncident,
   createSubmittedIncident,
+  getIncident,
   postAssignment,
 } from '../../support/incident-fixtures';
 import { addCrewMember } from '../../support/location-fixtures';
@@ -91,6 +92,15 @@ test('closes the socket of a removed dispatcher', async () => {
   await removeFromStaff(dispatcher, removedDispatcher);
 
   expect(await closed).toBe(CLOSE_CODE_UNAUTHENTICATED);
+});
+
+test("leaves a removed dispatcher's open incident without a handler", async () => {
+  const { dispatcher: handler, incident } = await createDispatchedIncident(server);
+  const dispatcher = await server.createDispatcher();
+
+  await removeFromStaff(dispatcher, handler);
+
+  expect((await getIncident(dispatcher, incident)).triage.handlerId).toBeNull();
 });
 
 test('makes a removed dispatcher without a profile an unverified citizen', async () => {

@@ -67,6 +67,7 @@ function escalateAssignment(context: ServerContext, incidentId: string, id: stri
       'send_sms',
       members.map(({ id: userId, phone, language }) => ({
         userId,
+        incidentId,
         phone,
         text: formatAssignmentSms(assignment, incident, language, context.settings.TIME_ZONE),
       })),

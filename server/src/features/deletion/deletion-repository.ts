@@ -29,7 +29,7 @@ export function lockUserToDelete(transaction: Database, id: string): Promise<Use
 }
 
 /** The user's requests from the app, and the calls that dispatchers logged from their number. */
-export function lockOwnIncidents(
+export function listOwnIncidents(
   transaction: Database,
   { id, phone }: UserRow,
 ): Promise<Pick<IncidentRow, 'id' | 'closedAt'>[]> {
@@ -37,8 +37,12 @@ export function lockOwnIncidents(
     .selectFrom('incidents')
     .select(['id', 'closedAt'])
     .where(sql<boolean>`reporter_id = ${id} or (contact_phone = ${phone} and channel <> 'app')`)
-    .forNoKeyUpdate()
     .execute();
+}
+
+async function deleteJobs(transaction: Database, condition: RawBuilder<unknown>): Promise<void> {
+  await sql`delete from pgboss.job where ${condition}`.execute(transaction);
+  await sql`delete from pgboss.archive where ${condition}`.execute(transaction);
 }
 
 /** Staff notes go as well, because they can name the reporter. */
@@ -72,6 +76,7 @@ export async function anonymizeIncidents(transaction: Database, ids: string[]): 
     .set({ estimate: null })
     .where('incidentId', '=', matchAnyId(ids))
     .execute();
+  await deleteJobs(transaction, sql`data ->> 'incidentId' = any(${ids}::text[])`);
 }
 
 /** Foreign keys remove or detach everything else that names the user's id. */
@@ -82,8 +87,6 @@ export async function deleteUserRows(transaction: Database, { id, phone }: UserR
     .where('contactPhone', '=', phone)
     .where('closedAt', 'is not', null)
     .execute();
-  const isOwnJob = sql`data ->> 'userId' = ${id} or data ->> 'phone' = ${phone}`;
-  await sql`delete from pgboss.job where ${isOwnJob}`.execute(transaction);
-  await sql`delete from pgboss.archive where ${isOwnJob}`.execute(transaction);
+  await deleteJobs(transaction, sql`data ->> 'userId' = ${id} or data ->> 'phone' = ${phone}`);
   await transaction.deleteFrom('users').where('id', '=', id).execute();
 }

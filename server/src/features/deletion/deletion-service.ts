@@ -18,7 +18,7 @@ import {
   anonymizeIncidents,
   deleteUserRows,
   listDueDeletions,
-  lockOwnIncidents,
+  listOwnIncidents,
   lockUserToDelete,
 } from './deletion-repository';
 
@@ -28,7 +28,8 @@ function completeDeletion(context: ServerContext, userId: string): Promise<Delet
     const { transaction } = write;
     const user = await lockUserToDelete(transaction, userId);
     if (!user) return { isDeleted: true };
-    const incidents = await lockOwnIncidents(transaction, user);
+    // A closed incident never reopens, and locking open ones could deadlock with a bulk link.
+    const incidents = await listOwnIncidents(transaction, user);
     if (incidents.some((incident) => !incident.closedAt)) return { isDeleted: false };
 
     await anonymizeIncidents(

@@ -4,10 +4,19 @@ import type { EventScope } from '../../database/write';
 import { ApiError } from '../../http/api-error';
 import { recordAudit } from '../audit/audit-repository';
 import { deleteExpiredSessions } from '../auth/session-service';
+import { acquireLinkLock } from '../dispatch/link-repository';
 import { lockOpenIncident } from '../incidents/incident-repository';
 import { leaveCrew } from '../units/crew-change';
 import { updateUser } from '../users/user-repository';
-import { deleteInbox, hasOtherDispatcher } from './staff-repository';
+import { clearHandler, deleteInbox, hasOtherDispatcher } from './staff-repository';
+
+/** Also keeps a later deletion of the user from locking open incidents through its foreign key. */
+async function releaseHandledIncidents(write: EventScope, userId: string): Promise<void> {
+  await acquireLinkLock(write.transaction);
+  for (const { id: incidentId } of await clearHandler(write.transaction, userId)) {
+    write.publishEvent({ roles: ['dispatcher'] }, { type: 'incident_changed', incidentId });
+  }
+}
 
 async function leaveCurrentRole(write: EventScope, user: UserRow): Promise<void> {
   const { transaction, now } = write;
@@ -21,6 +30,7 @@ async function leaveCurrentRole(write: EventScope, user: UserRow): Promise<void>
   if (user.role === 'dispatcher' && !(await hasOtherDispatcher(transaction, user.id))) {
     throw new ApiError('last_dispatcher', `User ${user.id} is the only dispatcher`);
   }
+  await releaseHandledIncidents(write, user.id);
   await leaveCrew(write, user.id);
   // As a citizen's, the user's expired tokens would be valid again.
   await deleteExpiredSessions(transaction, now);

@@ -32,3 +32,14 @@ export async function hasOtherDispatcher(database: Database, userId: string): Pr
 export async function deleteInbox(database: Database, userId: string): Promise<void> {
   await database.deleteFrom('notifications').where('userId', '=', userId).execute();
 }
+
+/** Returns the open incidents that `userId` was handling. */
+export function clearHandler(transaction: Database, userId: string): Promise<{ id: string }[]> {
+  return transaction
+    .updateTable('incidents')
+    .set({ handlerId: null })
+    .where('handlerId', '=', userId)
+    .where('closedAt', 'is', null)
+    .returning('id')
+    .execute();
+}
