@@ -28,7 +28,7 @@ import { startPushWorkers } from './features/notifications/push-workers';
 import { registerMapRoutes } from './features/province/map-routes';
 import { registerPlaceRoutes } from './features/province/place-routes';
 import { registerProvinceRoutes } from './features/province/province-routes';
-import { upsertVillages } from './features/province/village-repository';
+import { syncVillages } from './features/province/village-sync';
 import { registerPublicMapRoutes } from './features/public-map/public-map-routes';
 import { registerRoadClosureRoutes } from './features/road-closures/road-closure-routes';
 import { registerReporterPositionRoutes } from './features/reporter-positions/reporter-position-routes';
@@ -118,7 +118,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     jobQueue: await startJobQueue(dependencies),
     limitMediaProcessing: pLimit(MEDIA_PROCESSING_CONCURRENCY),
   };
-  await upsertVillages(context.database, province.villages);
+  await syncVillages(context.database, province);
   await startPushWorkers(context);
 
   const { app, routes } = await createHttpServer(context);

@@ -1,6 +1,9 @@
+import { createCircleArea } from '@dispatch/common/domain/alert-area';
 import { createDemoProvinceData } from '@dispatch/dev/demo-province/create-demo-province';
 import { createProvince } from '@dispatch/server/province/province';
 import { expect, test } from 'vitest';
+import { listActiveAlerts, saveAlert } from '../../support/alert-fixtures';
+import { listInbox } from '../../support/dispatch-fixtures';
 import { createHttpClient } from '../../support/http-client';
 import { getIncident, submitSos } from '../../support/incident-fixtures';
 import { startSecondServer } from '../../support/second-server';
@@ -41,4 +44,31 @@ test('serves an incident in a dropped village unchanged', async () => {
   const client = await connectAfterReimport(citizen);
 
   expect(await getIncident(client, expectedIncident)).toEqual(expectedIncident);
+});
+
+test("notifies a dropped village's resident of an alert around its centroid", async () => {
+  const citizen = await server.createCitizen({ villageCode: droppedVillage.code });
+  const dispatcher = await connectAfterReimport(await server.createDispatcher());
+
+  const alert = await saveAlert(dispatcher, createCircleArea(droppedVillage, 2));
+
+  expect(await listInbox(citizen)).toMatchObject([{ alertId: alert.id }]);
+});
+
+test("marks an alert around a dropped village's centroid as affecting its resident", async () => {
+  const citizen = await server.createCitizen({ villageCode: droppedVillage.code });
+  const dispatcher = await connectAfterReimport(await server.createDispatcher());
+
+  await saveAlert(dispatcher, createCircleArea(droppedVillage, 2));
+
+  expect(await listActiveAlerts(citizen)).toMatchObject([{ isHomeAffected: true }]);
+});
+
+test("does not notify a dropped village's resident of a distant alert", async () => {
+  const citizen = await server.createCitizen({ villageCode: droppedVillage.code });
+  const dispatcher = await connectAfterReimport(await server.createDispatcher());
+
+  await saveAlert(dispatcher, createCircleArea(server.context.province.villages.at(-1), 1));
+
+  expect(await listInbox(citizen)).toEqual([]);
 });

@@ -4,7 +4,9 @@ create table villages (
   name text not null,
   municipality text not null,
   lat double precision not null,
-  lng double precision not null
+  lng double precision not null,
+  -- Set once the province data lacks this village: the current one whose alerts it gets.
+  successor_code text references villages
 );
 
 create table users (

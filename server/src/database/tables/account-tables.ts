@@ -5,7 +5,7 @@ import type { Language } from '@dispatch/common/domain/language';
 import type { Generated, Selectable } from 'kysely';
 
 export interface AccountTables {
-  villages: Village;
+  villages: Village & { successorCode: string | null };
   users: {
     id: Generated<string>;
     phone: string;

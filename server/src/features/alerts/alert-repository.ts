@@ -31,7 +31,9 @@ function selectAlerts(
     .select(['sourceName', 'replacesAlertId', 'withdrawalReason'])
     .select([
       sql<number>`cardinality(village_codes)`.as('villageCount'),
-      sql<boolean>`(${homeVillageCode} = any(village_codes)) is true`.as('isHomeAffected'),
+      sql<boolean>`(village_codes && (
+        select array[code, successor_code] from villages where code = ${homeVillageCode}
+      )) is true`.as('isHomeAffected'),
     ]);
 }
 

@@ -11,6 +11,7 @@ import { runWrite, type Write } from '../../database/write';
 import { ApiError, createInvalidFieldError, createNotFoundError } from '../../http/api-error';
 import type { ServerContext } from '../../server-context';
 import { recordAudit } from '../audit/audit-repository';
+import { listPredecessorCodes } from '../province/village-repository';
 import {
   findAlert,
   insertAlert,
@@ -73,6 +74,11 @@ function selectVillagesToNotify(
   return villageCodes.filter((code) => !previousCodes.has(code));
 }
 
+async function notifyResidents(write: Write, alertId: string, codes: string[]): Promise<void> {
+  const villageCodes = [...codes, ...(await listPredecessorCodes(write.transaction, codes))];
+  await write.notifier.sendAlertNotification({ alertId, villageCodes });
+}
+
 async function publishDraft(write: Write, actorId: string, draft: AlertRow): Promise<void> {
   await updateAlert(write.transaction, draft.id, { status: 'published', publishedAt: write.now });
   await recordAudit(write, actorId, 'alert.published', draft.id);
@@ -111,10 +117,7 @@ export function saveAlert(
     const alert = previous ?? (await insertAlert(transaction, { ...values, ...draftValues }));
 
     if (!request.isDraft) {
-      const notifiedCodes = selectVillagesToNotify(alert, request, villageCodes, now);
-      if (notifiedCodes.length > 0) {
-        await write.notifier.sendAlertNotification({ alertId: id, villageCodes: notifiedCodes });
-      }
+      await notifyResidents(write, id, selectVillagesToNotify(alert, request, villageCodes, now));
       if (alert.status === 'draft') await publishDraft(write, actorId, alert);
     }
     publishAlertsChanged(write, request);
