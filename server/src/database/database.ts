@@ -1,17 +1,15 @@
 import { SECOND_MS } from '@dispatch/common/domain/durations';
 import {
-  CamelCasePlugin,
   type InsertQueryBuilder,
   type InsertResult,
   Kysely,
   type OperationNodeSource,
-  PostgresDialect,
   type RawBuilder,
   sql,
 } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { withPreparedStatements } from './prepared-statements';
+import { createDialect } from './dialect';
 import type { AccountTables } from './tables/account-tables';
 import type { AlertTables } from './tables/alert-tables';
 import type { HotlineTables } from './tables/hotline-tables';
@@ -38,6 +36,8 @@ export type Insert<Table extends keyof Tables> = InsertQueryBuilder<Tables, Tabl
 
 // By default pg turns a date column into local midnight, which shifts the day across time zones.
 pg.types.setTypeParser(pg.types.builtins.DATE, (value) => value);
+// Faster than pg's parser. V8 reads no offset with seconds, so each session uses UTC.
+pg.types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (value) => new Date(value));
 
 export const CONNECTION_TIMEOUT_MS = 5 * SECOND_MS;
 export const QUERY_TIMEOUT_MS = 15 * SECOND_MS;
@@ -75,7 +75,7 @@ export function createPool(
     idleTimeoutMillis: 0,
     keepAlive: true,
     // Compiling a query costs more than it saves on index lookups, such as those of a long queue.
-    options: '-c jit=off',
+    options: '-c jit=off -c timezone=UTC',
     keepAliveInitialDelayMillis: QUERY_TIMEOUT_MS,
   });
   if (timeoutMs > 0) closeOverdueConnections(pool, timeoutMs);
@@ -91,11 +91,7 @@ export function createDatabase(
   logger: Logger,
   options: PoolOptions,
 ): Database {
-  const pool = withPreparedStatements(createPool(databaseUrl, logger, options));
-  return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+  return new Kysely<Tables>({ dialect: createDialect(createPool(databaseUrl, logger, options)) });
 }
 
 /** The operand of `= any(...)`: one parameter for any number of ids, none included. */

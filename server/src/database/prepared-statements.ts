@@ -1,4 +1,3 @@
-import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 
 /** Bounds the memory that plans take in each PostgreSQL process. */
@@ -6,11 +5,17 @@ const MAX_STATEMENT_COUNT = 500;
 /** A longer list is a multi-row insert, whose text changes with its number of rows. */
 const MAX_PARAMETER_COUNT = 30;
 
+type RunStatement = (
+  client: pg.PoolClient,
+  text: string,
+  values: unknown[],
+) => Promise<pg.QueryArrayResult>;
+
 /**
  * Kysely sends unnamed statements, which PostgreSQL parses and plans on every execution. The
- * resulting pool names them, so that pg prepares each once per connection.
+ * resulting function names them, so that pg prepares each once per connection.
  */
-export function withPreparedStatements(pool: pg.Pool): PostgresPool {
+export function createStatementRunner(): RunStatement {
   const namesByText = new Map<string, string>();
   let nextNumber = 1;
 
@@ -24,13 +29,10 @@ export function withPreparedStatements(pool: pg.Pool): PostgresPool {
     return namesByText.get(text);
   }
 
-  async function runStatement(
-    client: pg.PoolClient,
-    text: string,
-    values: unknown[],
-  ): Promise<pg.QueryResult> {
+  return async (client, text, values) => {
     try {
-      return await client.query({ name: getStatementName(text, values), text, values });
+      const name = getStatementName(text, values);
+      return await client.query({ name, text, values, rowMode: 'array' });
     } catch (error) {
       // After a newer process has added a column, a prepared `select *` would fail for good.
       if (error instanceof pg.DatabaseError && error.routine === 'RevalidateCachedQuery') {
@@ -38,16 +40,5 @@ export function withPreparedStatements(pool: pg.Pool): PostgresPool {
       }
       throw error;
     }
-  }
-
-  return {
-    async connect() {
-      const client = await pool.connect();
-      const runQuery = (text: string, values: unknown[] = []): unknown =>
-        runStatement(client, text, values);
-      // Kysely calls the other overload of `query` only when it is configured with a cursor.
-      return { query: runQuery as PostgresPoolClient['query'], release: client.release };
-    },
-    end: () => pool.end(),
   };
 }
