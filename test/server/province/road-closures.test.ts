@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@dispatch/common/domain/durations';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '@dispatch/common/domain/durations';
 import {
   createDemoProvince,
   createDemoProvinceData,
@@ -24,7 +24,7 @@ import { startSecondServer } from '../../support/second-server';
 import { setUpTestServer } from '../../support/test-server';
 
 const server = await setUpTestServer();
-const { hospital, townCenter, islandWithoutRoads } = DEMO_LOCATIONS;
+const { hospital, townCenter, ruralVillage, islandWithoutRoads } = DEMO_LOCATIONS;
 const openRoute = server.context.province.findRoute(hospital, townCenter);
 const highwayPoint = getMiddleVertex(openRoute);
 
@@ -77,6 +77,16 @@ test('restores a live ETA when the road is reopened', async () => {
   await dispatcher.delete(`/road-closures/${closure.id}`);
 
   expect(await getLiveEtaMinutes(citizen, incident)).toBe(openRoute.etaMinutes);
+});
+
+test('does not change an incident whose unit does not use the closed road', async () => {
+  const { citizen, dispatcher, incident } = await createDispatchedIncident(server);
+  const { updatedAt } = await getIncident(citizen, incident);
+  server.clock.advance(SECOND_MS);
+
+  await closeRoad(dispatcher, ruralVillage);
+
+  expect(await getIncident(citizen, incident)).toMatchObject({ updatedAt });
 });
 
 test('estimates a suggested unit by its detour', async () => {

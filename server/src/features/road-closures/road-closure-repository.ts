@@ -33,13 +33,3 @@ export function deleteClosure(database: Database, id: string): Promise<RoadClosu
 export async function deleteExpiredClosures(database: Database, now: Date): Promise<void> {
   await database.deleteFrom('roadClosures').where('closedUntil', '<=', now).execute();
 }
-
-export async function listAssignedIncidentIds(database: Database): Promise<string[]> {
-  const rows = await database
-    .selectFrom('assignments')
-    .select('incidentId')
-    .distinct()
-    .where('endedAt', 'is', null)
-    .execute();
-  return rows.map((row) => row.incidentId);
-}

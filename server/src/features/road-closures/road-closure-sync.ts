@@ -3,10 +3,13 @@ import { SECOND_MS } from '@dispatch/common/domain/durations';
 import pLimit from 'p-limit';
 import { runWrite } from '../../database/write';
 import type { ServerContext } from '../../server-context';
-import { refreshEstimates } from '../assignments/assignment-estimates';
+import {
+  listIncidentsWithOutdatedEstimates,
+  refreshEstimates,
+} from '../assignments/assignment-estimates';
 import { changeIncident } from '../incidents/incident-change';
 import { lockIncident } from '../incidents/incident-repository';
-import { listActiveClosures, listAssignedIncidentIds } from './road-closure-repository';
+import { listActiveClosures } from './road-closure-repository';
 
 /** Bounds the delay after an expiry or a lost event. */
 const SYNC_INTERVAL_MS = 2 * SECOND_MS;
@@ -18,12 +21,13 @@ export interface RoadClosureSync {
 }
 
 /** One transaction for each incident, so that no dispatcher waits for all of them. */
-async function refreshAllEstimates(context: ServerContext): Promise<void> {
-  for (const incidentId of await listAssignedIncidentIds(context.database)) {
+async function refreshOutdatedEstimates(context: ServerContext): Promise<void> {
+  const { database, province } = context;
+  for (const { id } of await listIncidentsWithOutdatedEstimates(database, province)) {
     await runWrite(context, async (write) => {
-      const incident = await lockIncident(write.transaction, incidentId);
+      const incident = await lockIncident(write.transaction, id);
       await changeIncident(write, incident, () =>
-        refreshEstimates(write.transaction, context.province, incident),
+        refreshEstimates(write.transaction, province, incident),
       );
     });
   }
@@ -46,7 +50,7 @@ export function startRoadClosureSync(context: ServerContext): RoadClosureSync {
     // If the refresh fails, the next sync repeats it.
     appliedJson = '';
     province.setClosedPoints(closures);
-    await refreshAllEstimates(context);
+    await refreshOutdatedEstimates(context);
     appliedJson = closuresJson;
     eventBus.publish([
       { type: 'event', audience: { roles: ROLES }, event: { type: 'road_closures_changed' } },
