@@ -5,6 +5,7 @@ test.each([
   '9.78438, 125.48993',
   '\uFEFF(9.78438 125.48993)\n',
   '125.48993,9.78438',
+  '9.78438-125.48993',
   '9,78438; 125,48993',
   '9,78438,125,48993',
   'Lat: 9.78438 Long: 125.48993',
@@ -16,7 +17,9 @@ test.each([
   '09-47.063N 125-29.396E',
   '125 deg 29.396 min E, 9 deg 47.063 min N',
   'Tabang! 5 mi diri 9.78438, 125.48993 sa atop',
+  'Tabang! Naa mi sa N9.78438 E125.48993',
   'https://www.google.com/maps/place/Hospital/@9.8,125.5,14z/data=!3m1!4b1!8m2!3d9.78438!4d125.48993',
+  'https://www.google.com/maps/dir/9.7,125.4/9.78438,+125.48993/@9.75,125.45,13z',
   'https://www.google.com/maps/@9.78438,125.48993,17z',
   'https://www.google.com/maps/search/?api=1&query=9.78438%2C125.48993',
   'https://maps.google.com/?q=9.78438,+125.48993',
@@ -44,6 +47,7 @@ test.each([
   '95.5, 125.5',
   `9°67'N 125°29'E`,
   'https://maps.app.goo.gl/AbC123',
+  'https://www.google.com/maps/dir/9.7000,125.4000/Hospital/@9.7500,125.4500,13z',
 ])('returns null for %j', (text) => {
   expect(parseCoordinates(text)).toBeNull();
 });

@@ -11,11 +11,12 @@ const LINK_PATTERNS = [
   `(?:[?&]ll=|@|geo:)${DECIMAL},[ +]*${DECIMAL}`,
   String.raw`#map=[\d.]+/${DECIMAL}/${DECIMAL}`,
 ].map((source) => new RegExp(source));
+const DESTINATION_PATTERN = new RegExp(`/${DECIMAL},[ +]*${DECIMAL}(?:/@|/?$)`);
 
 const LABEL_PATTERN = /\b(?:gps|lat(?:itude)?|lon(?:g|gitude)?|lng|deg|min|sec)\b\.?/gi;
 const OTHER_LETTER_PATTERN = /(?![nsew])[a-z]/i;
 /** Within other text, three decimals tell coordinates from any other two numbers. */
-const EMBEDDED_PAIR_PATTERN = /(?:^|[^\d.-])(-?\d{1,3}\.\d{3,})[°N\s,;:/=]+(-?\d{1,3}\.\d{3,})/;
+const EMBEDDED_PAIR_PATTERN = /(?:^|[^\d.-])(-?\d{1,3}\.\d{3,})[°NE\s,;:/=]+(-?\d{1,3}\.\d{3,})/;
 
 export function containsLink(text: string): boolean {
   return /https?:\/\/|\bgeo:|goo\.gl\/|\.com\/maps/i.test(text);
@@ -41,6 +42,13 @@ function parseAngle(parts: string[], hemisphere: string | undefined): number {
   return (isNegative ? -1 : 1) * (degrees + minutes / 60 + seconds / 3600);
 }
 
+/** A decimal comma becomes a point. A hyphen after a digit is a separator, not a sign. */
+function normalizeSeparators(text: string): string {
+  const hasDecimalPoint = /\d\.\d/.test(text);
+  const decimalText = hasDecimalPoint ? text : text.replace(/(\d+),(\d+)/g, '$1.$2');
+  return decimalText.replace(/(\d)-/g, '$1 ');
+}
+
 /**
  * Reads decimal degrees, degrees with minutes or seconds, or a maps link, in either order and with
  * either decimal separator. Returns null when `text` holds no coordinates.
@@ -48,13 +56,11 @@ function parseAngle(parts: string[], hemisphere: string | undefined): number {
 export function parseCoordinates(text: string): Coordinates | null {
   if (containsLink(text)) {
     const link = text.replace(/%2C/gi, ',').replace(/%20/g, ' ');
+    // A directions link also holds its origin and the middle of its route.
+    if (/\/maps\/dir\/(?!\?)/.test(link)) return matchPair(link, [DESTINATION_PATTERN]);
     return matchPair(link, [...LINK_PATTERNS, EMBEDDED_PAIR_PATTERN]);
   }
-  const hasDecimalPoint = /\d\.\d/.test(text);
-  const plainText = (hasDecimalPoint ? text : text.replace(/(\d+),(\d+)/g, '$1.$2')).replace(
-    LABEL_PATTERN,
-    ' ',
-  );
+  const plainText = normalizeSeparators(text).replace(LABEL_PATTERN, ' ');
   const numbers = plainText.match(/-?\d+(?:\.\d+)?/g) ?? [];
   if (OTHER_LETTER_PATTERN.test(plainText) || ![2, 4, 6].includes(numbers.length)) {
     return matchPair(plainText, [EMBEDDED_PAIR_PATTERN]);

@@ -8,6 +8,7 @@ test.each([
   '639171234567',
   ' (0917) 123.4567 ',
   '+63 0917 123 4567',
+  '0917\u202F123\t4567',
 ])('parses %j as the same mobile number', (text) => {
   expect(parseMobileNumber(text)).toBe('+639171234567');
 });
