@@ -56,6 +56,17 @@ test("finds a logged call by the caller's number", async () => {
   ]);
 });
 
+test('finds a logged call by the abbreviated name of its village', async () => {
+  const { dispatcher, searchHistory } = await createHistory();
+  const { lat, lng } = server.context.province.villages.find(({ name }) => name === 'Santa Cruz');
+  const call = await logCall(dispatcher, { lat, lng });
+  await postStatus(dispatcher, call, 'resolved');
+
+  const { items } = await searchHistory({ search: 'Brgy. Sta. Cruz' });
+
+  expect(items).toMatchObject([{ id: call.id }]);
+});
+
 test('continues a text search beyond its first window through nextCursor', async () => {
   const { dispatcher, report, searchHistory } = await createHistory();
   await sql`select setval('incidents_number_seq', ${report.number + SEARCH_WINDOW_SIZE})`.execute(

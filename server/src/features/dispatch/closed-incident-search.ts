@@ -2,7 +2,7 @@ import type { ClosedIncidentQuery } from '@dispatch/common/api/dispatch';
 import type { List } from '@dispatch/common/api/fields';
 import type { Incident } from '@dispatch/common/api/incidents';
 import { parseContactNumber } from '@dispatch/common/domain/phone-number';
-import { splitPlaceName } from '@dispatch/common/domain/place-names';
+import { getCanonicalWord, splitPlaceName } from '@dispatch/common/domain/place-names';
 import { sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database';
 import { selectIncidents } from '../incidents/incident-repository';
@@ -23,6 +23,13 @@ const SEARCHED_TEXT = sql<string>`lower(regexp_replace(normalize(concat_ws(' ',
   (select full_name from users where id = reporter_id),
   (select name || ' ' || municipality from villages where code = incidents.village_code)
 ), NFKD), ${IGNORED_CHARACTERS}, '', 'g'))`;
+
+/** A regular expression for each word, so that "sto" also finds "santo". `\y` is a word boundary. */
+function createWordPatterns(search: string): string[] {
+  return splitPlaceName(search)
+    .filter((word) => getCanonicalWord(word) !== 'barangay')
+    .map((word) => String.raw`${word}|\y${getCanonicalWord(word)}\y`);
+}
 
 async function getNumberRange(database: Database): Promise<{ first: number; last: number }> {
   const { first, last } = await database
@@ -67,8 +74,11 @@ export async function searchClosedIncidents(
       where contact_phone = ${phone} or reporter_id = (select id from users where phone = ${phone})
     ))`);
   } else if (search) {
-    const patterns = splitPlaceName(search).map((word) => `%${word}%`);
-    query = query.where(SEARCHED_TEXT, 'like', sql<string>`all(${patterns}::text[])`);
+    query = query.where(
+      SEARCHED_TEXT,
+      '~',
+      sql<string>`all(${createWordPatterns(search)}::text[])`,
+    );
   }
 
   const incidents = await query.orderBy('number', 'desc').limit(PAGE_SIZE).execute();
