@@ -3,7 +3,7 @@ import { DAY_MS } from '@dispatch/common/domain/durations';
 import { runWrite } from '@dispatch/server/database/write';
 import { findOrCreateUser } from '@dispatch/server/features/users/user-repository';
 import { expect, test } from 'vitest';
-import { signInByCode } from '../../support/account-fixtures';
+import { createPendingCitizen, signInByCode } from '../../support/account-fixtures';
 import { connectSocket } from '../../support/event-socket';
 import { readSuccessBody } from '../../support/http-client';
 import {
@@ -42,6 +42,15 @@ test('keeps the name of a citizen who is added to the staff', async () => {
   const { body } = await addResponder(await server.createDispatcher(), PHONE);
 
   expect(body).toMatchObject({ role: 'responder', fullName: 'Demo Citizen' });
+});
+
+test('removes a pending citizen from the review queue when they join the staff', async () => {
+  const dispatcher = await server.createDispatcher();
+  await createPendingCitizen(server, { phone: PHONE });
+
+  await addResponder(dispatcher, PHONE);
+
+  expect((await dispatcher.get('/verification-requests')).body.items).toEqual([]);
 });
 
 test('refuses to add a citizen who has an open incident', async () => {

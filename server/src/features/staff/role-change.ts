@@ -8,6 +8,7 @@ import { acquireLinkLock } from '../dispatch/link-repository';
 import { lockOpenIncident } from '../incidents/incident-repository';
 import { leaveCrew } from '../units/crew-change';
 import { updateUser } from '../users/user-repository';
+import { endReview } from '../verification/review-requests';
 import { clearHandler, deleteInbox, hasOtherDispatcher } from './staff-repository';
 
 /** Also keeps a later deletion of the user from locking open incidents through its foreign key. */
@@ -25,7 +26,7 @@ async function leaveCurrentRole(write: EventScope, user: UserRow): Promise<void>
     if (user.deletionRequestedAt || (await lockOpenIncident(transaction, user.id))) {
       throw new ApiError('user_has_open_incident', `User ${user.id} has an open incident`);
     }
-    return;
+    return endReview(write, user);
   }
   if (user.role === 'dispatcher' && !(await hasOtherDispatcher(transaction, user.id))) {
     throw new ApiError('last_dispatcher', `User ${user.id} is the only dispatcher`);
@@ -50,7 +51,8 @@ export async function applyRoleChange(
   await recordAudit(write, actorId, 'user.role_changed', user.id, { role });
   write.closeSockets({ userId: user.id });
   write.publishEvent({ roles: ['dispatcher'] }, { type: 'staff_changed' });
-  // A verified citizen needs a village, and staff can work without a profile.
-  const verification = user.villageCode ? user.verification : 'unverified';
+  // `verified` needs a village, which staff may lack, and `pending` needs a review.
+  const keepsVerification = user.villageCode !== null && user.verification !== 'pending';
+  const verification = keepsVerification ? user.verification : 'unverified';
   return updateUser(write.transaction, user.id, { role, verification });
 }

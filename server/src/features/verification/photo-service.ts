@@ -1,5 +1,5 @@
 import type { PhotoKind } from '@dispatch/common/api/verification';
-import { addMilliseconds, DAY_MS, MINUTE_MS } from '@dispatch/common/domain/durations';
+import { addMilliseconds, MINUTE_MS } from '@dispatch/common/domain/durations';
 import type { UserRow } from '../../database/tables/account-tables';
 import { runWrite } from '../../database/write';
 import { ApiError, createNotFoundError } from '../../http/api-error';
@@ -10,14 +10,13 @@ import { getUser, lockUser, updateUser } from '../users/user-repository';
 import {
   deletePhotoFiles,
   PHOTO_COLUMNS,
+  PHOTO_RETENTION_MS,
   readEncryptedPhoto,
   writeEncryptedPhoto,
 } from './photo-storage';
 import { lockUsersWithExpiredPhotos } from './review-repository';
 import { requestReview } from './review-requests';
 
-/** Counted from the decision, or from the upload of photos that are never submitted. */
-export const PHOTO_RETENTION_MS = 30 * DAY_MS;
 const EXPIRY_BATCH_SIZE = 200;
 
 export interface PhotoView {

@@ -1,8 +1,11 @@
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
 import type { PhotoKind } from '@dispatch/common/api/verification';
+import { DAY_MS } from '@dispatch/common/domain/durations';
 import { computeHmac } from '../../hmac';
 import type { ServerContext } from '../../server-context';
 
+/** Counted from the decision, or from the upload of photos that are never submitted. */
+export const PHOTO_RETENTION_MS = 30 * DAY_MS;
 export const PHOTO_COLUMNS = { id_photo: 'idPhotoKey', selfie: 'selfieKey' } as const;
 
 // A file is one version byte, the IV, the authentication tag and the ciphertext.

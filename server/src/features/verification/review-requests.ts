@@ -1,11 +1,13 @@
 import type { ReviewReason } from '@dispatch/common/api/users';
+import { addMilliseconds } from '@dispatch/common/domain/durations';
 import type { UserRow } from '../../database/tables/account-tables';
-import type { Write } from '../../database/write';
+import type { EventScope, Write } from '../../database/write';
 import { recordAudit } from '../audit/audit-repository';
 import { changeUser } from '../users/user-change';
 import { updateUser } from '../users/user-repository';
+import { PHOTO_RETENTION_MS } from './photo-storage';
 
-export function publishReviewsChanged(write: Write): void {
+export function publishReviewsChanged(write: EventScope): void {
   write.publishEvent({ roles: ['dispatcher'] }, { type: 'reviews_changed' });
 }
 
@@ -21,6 +23,20 @@ export function requestReview(
     reviewReason,
     reviewRequestedAt: write.now,
     rejectReason: null,
+  });
+}
+
+/** Removes the locked `user` from the review queue, which starts the retention of their photos. */
+export async function endReview(write: EventScope, user: UserRow): Promise<void> {
+  publishReviewsChanged(write);
+  await updateUser(write.transaction, user.id, {
+    reviewReason: null,
+    reviewRequestedAt: null,
+    previousIdentity: null,
+    photosExpireAt:
+      user.reviewReason === 'photos'
+        ? addMilliseconds(write.now, PHOTO_RETENTION_MS)
+        : user.photosExpireAt,
   });
 }
 

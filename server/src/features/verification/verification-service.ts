@@ -1,5 +1,4 @@
 import type { VerificationDecisionRequest } from '@dispatch/common/api/users';
-import { addMilliseconds } from '@dispatch/common/domain/durations';
 import type { UserRow } from '../../database/tables/account-tables';
 import { runWrite } from '../../database/write';
 import { ApiError } from '../../http/api-error';
@@ -9,8 +8,7 @@ import type { Caller } from '../auth/session-repository';
 import { changeUser } from '../users/user-change';
 import { lockUser } from '../users/user-repository';
 import { clearFalseAlarms } from './false-alarms';
-import { PHOTO_RETENTION_MS } from './photo-service';
-import { publishReviewsChanged } from './review-requests';
+import { endReview } from './review-requests';
 
 function assertDecisionAllowed(
   caller: Caller,
@@ -36,7 +34,7 @@ export function decideVerification(
   const { decision, method, rejectReason = null } = request;
   const isApproved = decision === 'verified';
   return runWrite(context, async (write) => {
-    const { transaction, now } = write;
+    const { transaction } = write;
     const user = await lockUser(transaction, userId);
     assertDecisionAllowed(caller, user, request);
 
@@ -46,17 +44,7 @@ export function decideVerification(
       userId,
       isApproved ? 'verification_approved' : 'verification_rejected',
     );
-    publishReviewsChanged(write);
-    return changeUser(write, userId, {
-      verification: decision,
-      rejectReason,
-      reviewReason: null,
-      reviewRequestedAt: null,
-      previousIdentity: null,
-      photosExpireAt:
-        user.reviewReason === 'photos'
-          ? addMilliseconds(now, PHOTO_RETENTION_MS)
-          : user.photosExpireAt,
-    });
+    await endReview(write, user);
+    return changeUser(write, userId, { verification: decision, rejectReason });
   });
 }
