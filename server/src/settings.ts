@@ -66,12 +66,14 @@ const SETTING_SCHEMAS: Record<keyof Settings, Joi.Schema> = {
     .custom((zone: string, helpers) =>
       IANAZone.isValidZone(zone) ? zone : helpers.error('any.invalid'),
     )
+    .messages({ 'any.invalid': '{{#label}} must be an IANA time zone, such as Asia/Manila' })
     .optional()
     .default('Asia/Manila'),
   TRUSTED_PROXIES: Joi.string()
     .custom((list: string, helpers) =>
       proxyListSchema.validate(list.split(',')).error ? helpers.error('any.invalid') : list,
     )
+    .messages({ 'any.invalid': '{{#label}} must be comma-separated addresses or CIDR ranges' })
     .optional()
     .default('loopback'),
   MAX_CODES_PER_MINUTE: Joi.number().integer().min(2).optional().default(300),

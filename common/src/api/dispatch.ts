@@ -97,11 +97,9 @@ export interface MessageRequest {
   includesLinkedReports?: boolean;
 }
 
-export const messageTextSchema = createTextSchema(MAX_MESSAGE_LENGTH);
-
 export const messageSchema = Joi.object<MessageRequest, true>({
   requestId: requestIdSchema,
-  text: messageTextSchema,
+  text: createTextSchema(MAX_MESSAGE_LENGTH),
   includesLinkedReports: Joi.boolean().optional(),
 });
 

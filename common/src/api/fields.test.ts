@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createTextSchema, VALIDATION_OPTIONS } from './fields';
+import { createTextSchema, timestampSchema, VALIDATION_OPTIONS } from './fields';
 
 const validateText = (text, maxLength = 20) =>
   createTextSchema(maxLength).validate(text, VALIDATION_OPTIONS);
@@ -27,3 +27,14 @@ test('treats blank text as missing', () => {
 test('replaces half of a truncated emoji and keeps a whole one', () => {
   expect(validateText('🚑\ud83d').value).toBe('🚑\uFFFD');
 });
+
+test('converts a timestamp with an offset to UTC', () => {
+  expect(timestampSchema.validate('2027-01-09T18:00+08:00').value).toBe('2027-01-09T10:00:00.000Z');
+});
+
+test.each(['2027-01-09T18:00', '2027-01-09', '2027-02-30T18:00:00Z', '0001-01-01T00:00:00Z'])(
+  'rejects the timestamp %s',
+  (text) => {
+    expect(timestampSchema.validate(text).error.message).toContain('UTC offset');
+  },
+);

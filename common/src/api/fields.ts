@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import { DateTime } from 'luxon';
 import { parseContactNumber, parseMobileNumber } from '../domain/phone-number';
 
 /** Every key is required unless its schema says `optional()`. */
@@ -64,9 +65,16 @@ export const latSchema = Joi.number().unsafe().min(-90).max(90);
 export const lngSchema = Joi.number().unsafe().min(-180).max(180);
 export const accuracySchema = Joi.number().unsafe().min(0).max(1_000_000);
 
+/** Without an offset, a time would be read in the server's zone. */
+const TIMESTAMP_PATTERN = /^(19|2\d)\d\d-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d:?\d\d)$/;
+
+function parseTimestamp(text: string): Timestamp | null {
+  return TIMESTAMP_PATTERN.test(text) ? DateTime.fromISO(text, { zone: 'utc' }).toISO() : null;
+}
+
 export const timestampSchema = Joi.string()
-  .isoDate()
-  .pattern(/^(19|2\d)\d\d-/, 'year from 1900 to 2999');
+  .custom((value: string, helpers) => parseTimestamp(value) ?? helpers.error('any.invalid'))
+  .messages({ 'any.invalid': '{{#label}} must be an ISO 8601 date and time with a UTC offset' });
 
 export const villageCodeSchema = createTextSchema(MAX_NAME_LENGTH);
 

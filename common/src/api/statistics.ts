@@ -23,7 +23,8 @@ const daySchema = Joi.string()
   .pattern(/^2\d{3}-\d\d-\d\d$/, 'YYYY-MM-DD')
   .custom((day: string, helpers) =>
     DateTime.fromISO(day).isValid ? day : helpers.error('any.invalid'),
-  );
+  )
+  .messages({ 'any.invalid': '{{#label}} must be a calendar date' });
 
 export const periodSchema = Joi.object<Period, true>({
   from: daySchema,

@@ -95,7 +95,8 @@ const birthdateSchema = Joi.string()
 /** One line with at least one letter. */
 export const fullNameSchema = createTextSchema(MAX_NAME_LENGTH)
   .custom((name: string) => name.replace(/\s+/g, ' '))
-  .pattern(/\p{L}/u, 'letter');
+  .pattern(/\p{L}/u, 'letter')
+  .messages({ 'string.pattern.name': '{{#label}} must contain a letter' });
 
 export const profileSchema = Joi.object<ProfileRequest, true>({
   fullName: fullNameSchema,
