@@ -36,6 +36,11 @@ export function isInsideBounds(
   return lng >= west && lng <= east && lat >= south && lat <= north;
 }
 
+/** A GPS receiver without a fix reports 0, 0. */
+export function isZeroPosition({ lat, lng }: Coordinates): boolean {
+  return lat === 0 && lng === 0;
+}
+
 export function formatCoordinates({ lat, lng }: Coordinates): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }

@@ -141,6 +141,15 @@ test('returns 400 naming description for a report over 1,000 characters', async 
   expect(response).toMatchObject({ status: 400, body: { details: { field: 'description' } } });
 });
 
+test('returns 400 naming lat for a report for someone else without a pin', async () => {
+  const citizen = await server.createCitizen();
+  const body = createSosBody({ type: 'fire', isReporterAtScene: false, lat: null, lng: null });
+
+  const response = await citizen.post('/incidents', body);
+
+  expect(response).toMatchObject({ status: 400, body: { details: { field: 'lat' } } });
+});
+
 test('flags accuracy worse than 100 m', async () => {
   const { incident } = await createSubmittedIncident(server, { accuracyM: 101 });
 

@@ -2,6 +2,7 @@ import { addMilliseconds, DAY_MS, MINUTE_MS, SECOND_MS } from '@dispatch/common/
 import { DEMO_LOCATIONS } from '@dispatch/dev/demo-province/demo-locations';
 import { expect, test } from 'vitest';
 import { connectSocket } from '../../support/event-socket';
+import { readSuccessBody } from '../../support/http-client';
 import {
   createDispatchedIncident,
   postCrewStatus,
@@ -29,6 +30,15 @@ test('keeps the newer position when an older fix arrives', async () => {
   await postPosition(unit, hospital);
 
   await postPosition(unit, ruralVillage, addMilliseconds(new Date(), -MINUTE_MS));
+
+  expect(await getUnitPosition(unit)).toMatchObject(hospital);
+});
+
+test('keeps the stored position when a fix at 0, 0 arrives', async () => {
+  const unit = await server.createUnit();
+  await postPosition(unit, hospital, addMilliseconds(new Date(), -MINUTE_MS));
+
+  await readSuccessBody(postPosition(unit, { lat: 0, lng: 0 }));
 
   expect(await getUnitPosition(unit)).toMatchObject(hospital);
 });

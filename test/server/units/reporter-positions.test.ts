@@ -55,6 +55,15 @@ test('keeps only the newest position', async () => {
   expect(await listStoredPositions()).toMatchObject([hospital]);
 });
 
+test('keeps the stored position when a fix at 0, 0 arrives', async () => {
+  const { citizen } = await createDispatchedIncident(server);
+  await putPosition(citizen, hospital, addMilliseconds(new Date(), -MINUTE_MS));
+
+  await putPosition(citizen, { lat: 0, lng: 0 });
+
+  expect(await listStoredPositions()).toMatchObject([hospital]);
+});
+
 test('discards a position before a unit is dispatched', async () => {
   const { citizen } = await createSubmittedIncident(server);
 

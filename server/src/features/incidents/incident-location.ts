@@ -1,5 +1,6 @@
 import type { CreateIncidentRequest } from '@dispatch/common/api/incident-requests';
 import type { Village } from '@dispatch/common/api/province';
+import { isZeroPosition } from '@dispatch/common/domain/coordinates';
 import { clampToNow } from '../../clock';
 import type { IncidentRow } from '../../database/tables/incident-tables';
 import { createInvalidFieldError } from '../../http/api-error';
@@ -15,14 +16,15 @@ type ReportedLocation = Pick<
   'lat' | 'lng' | 'accuracyM' | 'locationSource' | 'locatedAt' | 'requestedAt' | 'isMockedLocation'
 >;
 
-/** Returns null without usable coordinates. A GPS receiver without a fix reports 0, 0. */
+/** Returns null without usable coordinates. */
 export function parseLocation(
   province: Province,
   reported: ReportedLocation,
   now: Date,
 ): IncidentLocation | null {
   const { lat, lng } = reported;
-  if (typeof lat !== 'number' || typeof lng !== 'number' || (lat === 0 && lng === 0)) return null;
+  if (typeof lat !== 'number' || typeof lng !== 'number' || isZeroPosition({ lat, lng }))
+    return null;
   return {
     lat,
     lng,
@@ -40,7 +42,8 @@ export function requireLocation(
   now: Date,
 ): IncidentLocation {
   const location = parseLocation(province, reported, now);
-  if (!location) throw createInvalidFieldError('lat', 'and "lng" must not both be 0');
+  if (!location)
+    throw createInvalidFieldError('lat', 'and "lng" are required, and must not both be 0');
   return location;
 }
 

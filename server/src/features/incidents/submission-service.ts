@@ -5,13 +5,19 @@ import { clampToNow } from '../../clock';
 import { executeInserts } from '../../database/database';
 import { runWrite, type Write } from '../../database/write';
 import { ApiError } from '../../http/api-error';
+import type { Province } from '../../province/province';
 import type { ServerContext } from '../../server-context';
 import { buildAuditInsert } from '../audit/audit-repository';
 import type { Caller } from '../auth/session-repository';
 import { findVillageByCode } from '../province/village-repository';
 import { lockReporter, type ReporterRow } from '../users/user-repository';
 import { getVisibleIncident } from './incident-access';
-import { getCentroidLocation, type IncidentLocation, parseLocation } from './incident-location';
+import {
+  getCentroidLocation,
+  type IncidentLocation,
+  parseLocation,
+  requireLocation,
+} from './incident-location';
 import { readIncident } from './incident-reader';
 import {
   hasOpenIncident,
@@ -37,6 +43,19 @@ async function getHomeLocation(
     reporter.villageCode && (await findVillageByCode(transaction, reporter.villageCode));
   if (!village) throw new Error(`Verified user ${reporter.id} has no village`);
   return getCentroidLocation(village, now);
+}
+
+/** The reporter's barangay replaces missing coordinates, except in a report for someone else. */
+async function locateRequest(
+  write: Write,
+  province: Province,
+  reporter: ReporterRow,
+  request: CreateIncidentRequest,
+): Promise<IncidentLocation> {
+  if (request.type !== 'unspecified' && request.isReporterAtScene === false) {
+    return requireLocation(province, request, write.now);
+  }
+  return parseLocation(province, request, write.now) ?? getHomeLocation(write, reporter);
 }
 
 async function createIncident(
@@ -85,7 +104,7 @@ export function submitIncident(
   const userId = caller.id;
 
   return runWrite(context, async (write) => {
-    const { transaction, now } = write;
+    const { transaction } = write;
     const reporter = await lockReporter(transaction, userId);
     const earlierRequest = await findRequest(transaction, userId, requestId);
     if (earlierRequest?.incidentId) {
@@ -110,8 +129,7 @@ export function submitIncident(
       await recordSupersededRequests(transaction, scope, request.supersededRequestIds ?? []);
       return readIncident(transaction, caller, openIncident.id);
     }
-    const location =
-      parseLocation(context.province, request, now) ?? (await getHomeLocation(write, reporter));
+    const location = await locateRequest(write, context.province, reporter, request);
     const incident = await createIncident(write, caller, { ...request, requestId }, location);
     return serializeIncident(incident, [], caller.role);
   });

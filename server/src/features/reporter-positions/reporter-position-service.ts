@@ -3,6 +3,7 @@ import type {
   SharingPhase,
   SharingResponse,
 } from '@dispatch/common/api/reporter-positions';
+import { isZeroPosition } from '@dispatch/common/domain/coordinates';
 import { isStatusAfter } from '@dispatch/common/domain/incident-status';
 import { clampToNow } from '../../clock';
 import type { Database } from '../../database/database';
@@ -54,7 +55,7 @@ export function recordReporterPosition(
     if (!incident) return { phase: 'ended' };
     const incidentId = incident.id;
     const phase = getSharingPhase(incident);
-    if (phase !== 'active') return { phase };
+    if (phase !== 'active' || isZeroPosition(position)) return { phase };
 
     const recordedAt = clampToNow(position.recordedAt, now);
     if (await upsertReporterPosition(transaction, { ...position, incidentId, recordedAt })) {

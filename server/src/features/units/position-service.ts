@@ -1,4 +1,5 @@
 import type { PositionReport, PositionsResponse } from '@dispatch/common/api/units';
+import { isZeroPosition } from '@dispatch/common/domain/coordinates';
 import { addMilliseconds, MINUTE_MS, SECOND_MS } from '@dispatch/common/domain/durations';
 import { clampToNow } from '../../clock';
 import type { AssignmentRow } from '../../database/tables/incident-tables';
@@ -82,7 +83,8 @@ export function recordPositions(
     const stored = (await getPositionsByUnitId(transaction, [unitId])).get(unitId);
     if (!isOnDuty || (stored && isAnotherPhoneReporting(stored, caller.id, now))) return response;
 
-    const report = findNewestReport(await appendTrail(transaction, unitId, reports, now), now);
+    const validReports = reports.filter((report) => !isZeroPosition(report));
+    const report = findNewestReport(await appendTrail(transaction, unitId, validReports, now), now);
     if (!report) return response;
     const recordedAt = clampToNow(report.recordedAt, now);
     if (stored && recordedAt < stored.recordedAt) return response;

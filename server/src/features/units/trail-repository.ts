@@ -14,6 +14,7 @@ export async function appendTrail(
   reports: PositionReport[],
   receivedAt: Date,
 ): Promise<PositionReport[]> {
+  if (reports.length === 0) return [];
   const insertedRows = await database
     .insertInto('trailPositions')
     .values(
