@@ -2,7 +2,7 @@ import { lockIncident } from '@dispatch/server/features/incidents/incident-repos
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 
-async function countLockWaiters(server) {
+export async function countLockWaiters(server) {
   const { rows } = await sql`
     select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
   `.execute(server.database);

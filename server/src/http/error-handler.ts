@@ -12,6 +12,8 @@ const TRANSIENT_ERROR_CODE =
   /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH|08|25006|25P03|28|3D|40|53|55|57|58)/;
 /** pg reports these without a code. */
 const TRANSIENT_ERROR_MESSAGE = /Connection terminated|timeout exceeded|not queryable|^connect E/;
+/** A foreign key violation: a row that the write refers to was deleted during it. */
+const DELETED_ROW_ERROR_CODE = '23503';
 
 function serializeError(error: FastifyError | ApiError | Joi.ValidationError): ErrorBody {
   const { message } = error;
@@ -27,6 +29,9 @@ function serializeError(error: FastifyError | ApiError | Joi.ValidationError): E
   if (isDiskFullError(error)) return { code: 'insufficient_storage', message: 'The disk is full' };
   if (TRANSIENT_ERROR_CODE.test(error.code) || TRANSIENT_ERROR_MESSAGE.test(message)) {
     return { code: 'service_unavailable', message: 'The database is unavailable; retry later' };
+  }
+  if (error.code === DELETED_ROW_ERROR_CODE) {
+    return { code: 'service_unavailable', message: 'A referenced row was deleted; retry' };
   }
   return { code: 'internal_error', message: 'Internal server error' };
 }

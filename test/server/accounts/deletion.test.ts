@@ -14,6 +14,7 @@ import { connectSocket } from '../../support/event-socket';
 import { readSuccessBody } from '../../support/http-client';
 import {
   createDispatchedIncident,
+  createSubmittedIncident,
   getIncident,
   listTimelineStatuses,
   postAssignment,
@@ -199,4 +200,15 @@ test("accepts a citizen's deletion while their SOS is being linked to their call
   ]);
 
   expect(responses.map((response) => response.status)).toEqual([200, 200]);
+});
+
+test('returns a retryable error for a write whose author is deleted during it', async () => {
+  const { dispatcher, incident } = await createSubmittedIncident(server);
+
+  const [response] = await sendWhileIncidentLocked(server, incident, [
+    () => postStatus(dispatcher, incident, 'acknowledged'),
+    () => server.database.deleteFrom('users').where('id', '=', dispatcher.id).execute(),
+  ]);
+
+  expect(response.status).toBe(503);
 });

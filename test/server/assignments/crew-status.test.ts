@@ -1,3 +1,5 @@
+import { endActiveAssignments } from '@dispatch/server/features/assignments/assignment-repository';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import {
   createDispatchedIncident,
@@ -6,6 +8,7 @@ import {
   postAssignment,
   postCrewStatus,
 } from '../../support/incident-fixtures';
+import { countLockWaiters } from '../../support/lock-contention';
 import { setUpTestServer } from '../../support/test-server';
 
 const server = await setUpTestServer();
@@ -89,4 +92,18 @@ test('resolves the incident as assisted when an earlier unit assisted', async ()
   await postOutcome(lastUnit.crew, lastAssignment, 'no_longer_needed');
 
   expect((await getIncident(dispatcher, incident)).outcome).toBe('assisted');
+});
+
+test('returns the crew state when the assignment ends between two of its queries', async () => {
+  const { incident, unit } = await createDispatchedIncident(server);
+  let pendingResponse;
+
+  await server.database.transaction().execute(async (transaction) => {
+    await sql`lock table villages`.execute(transaction);
+    pendingResponse = unit.crew.get('/me/crew-state');
+    await expect.poll(() => countLockWaiters(server)).toBeGreaterThan(0);
+    await endActiveAssignments(transaction, incident.id, new Date());
+  });
+
+  expect((await pendingResponse).status).toBe(200);
 });

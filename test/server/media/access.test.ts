@@ -39,6 +39,12 @@ test('returns 404 to a crew whose assignment has ended', async () => {
   expect((await unit.crew.get(path)).status).toBe(404);
 });
 
+test.each(['', '/thumbnail'])('returns 404 when the file of the item%s is gone', async (suffix) => {
+  await server.context.mediaStorage.deleteFiles(await listStoredKeys(server));
+
+  expect((await dispatcher.get(path + suffix)).status).toBe(404);
+});
+
 test('returns 404 for an item without content', async () => {
   const media = await reserveMedia(citizen, incident);
 

@@ -187,3 +187,12 @@ test("deletes the push token of an expired staff session, and keeps an idle citi
 
   expect(await listPushTokens()).toEqual([{ pushToken }]);
 });
+
+test('accepts one push token from several sessions concurrently', async () => {
+  const citizens = await Promise.all(Array.from({ length: 8 }, () => server.createCitizen()));
+  const body = { pushToken: 'ExponentPushToken[shared]' };
+
+  const responses = await Promise.all(citizens.map((user) => user.put('/me/push-token', body)));
+
+  expect(responses.filter(({ status }) => status !== 200)).toEqual([]);
+});

@@ -16,7 +16,7 @@ import { type AssignmentRecord, getAssignment } from './assignment-repository';
 /** The phone stores these routes, so that they show without signal. */
 const HOSPITAL_ROUTE_COUNT = 3;
 
-export async function readCrewState(context: ServerContext, caller: Caller): Promise<CrewState> {
+async function queryCrewState(context: ServerContext, caller: Caller): Promise<CrewState> {
   const unitId = await findCrewUnitId(context.database, caller.id);
   if (!unitId) return { unit: null, assignment: null, incident: null };
   const unit = serializeUnit(await getUnit(context.database, unitId));
@@ -24,6 +24,14 @@ export async function readCrewState(context: ServerContext, caller: Caller): Pro
   const incident = await readIncidentDetail(context, caller, unit.activeIncidentId);
   const assignment = incident.assignments.find((candidate) => candidate.unitId === unitId) ?? null;
   return { unit, assignment, incident };
+}
+
+/** One snapshot, so that an assignment that ends between two queries causes no 404. */
+export function readCrewState(context: ServerContext, caller: Caller): Promise<CrewState> {
+  return context.database
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute((transaction) => queryCrewState({ ...context, database: transaction }, caller));
 }
 
 /** For the unit's own crew, who learn from it why an assignment has ended. */

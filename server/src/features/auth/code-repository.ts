@@ -1,10 +1,11 @@
 import { type Insertable, sql, type Updateable } from 'kysely';
+import { acquireAdvisoryLock } from '../../database/advisory-lock';
 import type { Database, Tables } from '../../database/database';
 import type { SignInCodeRow } from '../../database/tables/account-tables';
 
 /** Serializes requests and attempts for a number, which may have no row to lock. */
 export async function lockPhone(transaction: Database, phone: string): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${phone}, 0))`.execute(transaction);
+  await acquireAdvisoryLock(transaction, phone);
 }
 
 /** Newest first. */

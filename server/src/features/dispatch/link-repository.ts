@@ -1,10 +1,10 @@
-import { sql } from 'kysely';
+import { acquireAdvisoryLock } from '../../database/advisory-lock';
 import { type Database, matchAnyId } from '../../database/database';
 import { type IncidentRecord, selectIncidents } from '../incidents/incident-repository';
 
 /** Taken before locking several open incidents, so that two dispatchers cannot deadlock. */
 export async function acquireLinkLock(transaction: Database): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtext('incident_links'))`.execute(transaction);
+  await acquireAdvisoryLock(transaction, 'incident_links');
 }
 
 function lockOpenIncidentsBy(

@@ -43,6 +43,13 @@ function selectRange(reply: FastifyReply, sizeBytes: number): ByteRange | undefi
   return range;
 }
 
+/** An item can be removed between the read of its row and the read of its file. */
+function throwFileError(error: NodeJS.ErrnoException): never {
+  throw error.code === 'ENOENT'
+    ? new ApiError('not_found', 'The media file does not exist')
+    : error;
+}
+
 export function registerMediaRoutes(app: FastifyInstance, context: ServerContext): void {
   const { database, mediaStorage } = context;
   const schema = { params: idParamsSchema };
@@ -69,7 +76,9 @@ export function registerMediaRoutes(app: FastifyInstance, context: ServerContext
     async ({ caller, params }, reply) => {
       const media = await getVisibleMedia(database, caller, params.id);
       const range = selectRange(reply, media.sizeBytes);
-      const stream = await mediaStorage.openReadStream(media.storageKey, range);
+      const stream = await mediaStorage
+        .openReadStream(media.storageKey, range)
+        .catch(throwFileError);
       return reply
         .headers(CONTENT_HEADERS)
         .type(MEDIA_FORMATS[media.kind].contentType)
@@ -83,7 +92,7 @@ export function registerMediaRoutes(app: FastifyInstance, context: ServerContext
     async ({ caller, params }, reply) => {
       const media = await getVisibleMedia(database, caller, params.id);
       if (media.kind !== 'photo') throw createNotFoundError('Thumbnail', media.id);
-      const thumbnail = await mediaStorage.readFile(getThumbnailKey(media));
+      const thumbnail = await mediaStorage.readFile(getThumbnailKey(media)).catch(throwFileError);
       return reply.headers(CONTENT_HEADERS).type(MEDIA_FORMATS.photo.contentType).send(thumbnail);
     },
   );

@@ -1,5 +1,6 @@
 import type { Preferences, Role } from '@dispatch/common/api/users';
 import { type NotNull, sql } from 'kysely';
+import { acquireAdvisoryLock } from '../../database/advisory-lock';
 import { type Database, matchAnyId } from '../../database/database';
 import type { NotificationRow } from '../../database/tables/notification-tables';
 
@@ -18,6 +19,7 @@ export async function savePushToken(
   pushToken: string,
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
+    await acquireAdvisoryLock(transaction, pushToken);
     await transaction
       .updateTable('sessions')
       .set({ pushToken: null })

@@ -1,10 +1,10 @@
 import type { StaffMember } from '@dispatch/common/api/staff';
-import { sql } from 'kysely';
+import { acquireAdvisoryLock } from '../../database/advisory-lock';
 import type { Database } from '../../database/database';
 
 /** Serializes changes of roles and crews, which share no row. Take it before any other lock. */
 export async function lockRoles(transaction: Database): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended('roles', 0))`.execute(transaction);
+  await acquireAdvisoryLock(transaction, 'roles');
 }
 
 export function listStaff(database: Database): Promise<StaffMember[]> {
