@@ -1,10 +1,13 @@
+import { DEMO_LOCATIONS } from '@dispatch/dev/demo-province/demo-locations';
 import { expect, test } from 'vitest';
 import { createLinkedIncident, postLinks, submitReports } from '../../support/dispatch-fixtures';
 import {
   createDispatchedIncident,
+  createSubmittedIncident,
   getIncident,
   postAssignment,
   postStatus,
+  submitSos,
 } from '../../support/incident-fixtures';
 import { setUpTestServer } from '../../support/test-server';
 
@@ -21,6 +24,22 @@ test('acknowledges the primary incident and each linked report', async () => {
 
   expect(items.map((incident) => incident.status)).toEqual(Array(3).fill('acknowledged'));
 });
+
+test.each([
+  ['clears', 'its own', DEMO_LOCATIONS.townCenter, null],
+  ['keeps', 'another', DEMO_LOCATIONS.ruralVillage, 'repeated_sos'],
+])(
+  '%s the highlight when it links a report with a second SOS from %s scene',
+  async (_effect, _scene, location, expectedReason) => {
+    const { dispatcher, incident: primary } = await createSubmittedIncident(server);
+    const [report] = await submitReports(server, 1);
+    await submitSos(report.reporter, location);
+
+    await postLinks(dispatcher, primary, [report]);
+
+    expect((await getIncident(dispatcher, report)).triage.attentionReason).toBe(expectedReason);
+  },
+);
 
 test('changes nothing when a link request is replayed', async () => {
   const { dispatcher, primary, report } = await createLinkedIncident(server);

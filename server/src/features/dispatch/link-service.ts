@@ -1,3 +1,4 @@
+import { getDistanceM, SCENE_RADIUS_M } from '@dispatch/common/domain/coordinates';
 import { runWrite, type Write } from '../../database/write';
 import { ApiError, createInvalidFieldError } from '../../http/api-error';
 import type { ServerContext } from '../../server-context';
@@ -5,7 +6,11 @@ import { listActiveAssignments } from '../assignments/assignment-repository';
 import { createAlreadyAssignedError } from '../assignments/assignment-service';
 import { recordAudit } from '../audit/audit-repository';
 import type { Caller } from '../auth/session-repository';
-import { hasUnacknowledgedRequest } from '../incidents/incident-attention';
+import {
+  hasUnacknowledgedRequest,
+  isJoinedRequest,
+  raiseAttention,
+} from '../incidents/incident-attention';
 import { assertIncidentOpen, changeIncident } from '../incidents/incident-change';
 import {
   type IncidentRecord,
@@ -13,7 +18,7 @@ import {
   updateIncident,
 } from '../incidents/incident-repository';
 import { acknowledgeIncident, closeIncident, removeLink } from '../incidents/status-transitions';
-import { appendUpdate } from '../incidents/timeline-repository';
+import { appendUpdate, listUpdates } from '../incidents/timeline-repository';
 import { acquireLinkLock, lockLinkedReports, lockOpenIncidents } from './link-repository';
 
 function assertNotLinked({ number, primaryIncident }: IncidentRecord): void {
@@ -35,6 +40,27 @@ async function assertLinkable(write: Write, reports: IncidentRecord[]): Promise<
   if (assignment && assignedReport) throw createAlreadyAssignedError(assignedReport, assignment);
 }
 
+async function hasDistantRequest(write: Write, incident: IncidentRecord): Promise<boolean> {
+  const requests = (await listUpdates(write.transaction, incident.id)).filter(isJoinedRequest);
+  return requests.some(
+    ({ lat, lng }) =>
+      lat !== null && lng !== null && getDistanceM(incident, { lat, lng }) > SCENE_RADIUS_M,
+  );
+}
+
+/** A dispatcher links incidents by their pins, so a request from another scene stays highlighted. */
+async function acknowledgeByLink(
+  write: Write,
+  caller: Caller,
+  incident: IncidentRecord,
+): Promise<void> {
+  if (incident.status !== 'submitted') return;
+  await acknowledgeIncident(write, caller, incident);
+  if (incident.attentionReason && (await hasDistantRequest(write, incident))) {
+    await raiseAttention(write, incident, incident.attentionReason);
+  }
+}
+
 function addLink(
   write: Write,
   caller: Caller,
@@ -42,7 +68,7 @@ function addLink(
   primaryIncidentId: string,
 ): Promise<void> {
   return changeIncident(write, report, async () => {
-    if (report.status === 'submitted') await acknowledgeIncident(write, caller, report);
+    await acknowledgeByLink(write, caller, report);
     await updateIncident(write.transaction, report.id, { primaryIncidentId });
     await appendUpdate(write, caller, report.id, { kind: 'linked' });
     await recordAudit(write, caller.id, 'incident.linked', report.id, { primaryIncidentId });
@@ -76,7 +102,7 @@ export function linkReports(
     reports.push(...(await lockLinkedReports(transaction, reportIds)));
 
     await changeIncident(write, primary, async () => {
-      if (primary.status === 'submitted') await acknowledgeIncident(write, caller, primary);
+      await acknowledgeByLink(write, caller, primary);
       // The primary incident's row stands for every report in the queue.
       const isUrgent = [primary, ...reports].some((incident) => incident.isUrgent);
       await updateIncident(transaction, primaryId, { isUrgent });

@@ -1,5 +1,5 @@
 import type { AttentionReason } from '@dispatch/common/api/incidents';
-import type { IncidentRow } from '../../database/tables/incident-tables';
+import type { IncidentRow, IncidentUpdateRow } from '../../database/tables/incident-tables';
 import type { Write } from '../../database/write';
 import { updateIncident } from './incident-repository';
 
@@ -11,6 +11,10 @@ type AttentionState = Pick<IncidentRow, 'status' | 'createdAt' | 'attentionReaso
 export function getUnacknowledgedSince(incident: AttentionState): Date | null {
   if (incident.status === 'submitted') return incident.createdAt;
   return incident.attentionReason ? incident.attentionAt : null;
+}
+
+export function isJoinedRequest({ kind }: IncidentUpdateRow): boolean {
+  return kind === 'repeated_sos' || kind === 'report_added';
 }
 
 /** Such a request may concern another scene, so no crew's completion or bulk closure ends it. */

@@ -19,6 +19,7 @@ import type { Caller } from '../auth/session-repository';
 import { lockUser } from '../users/user-repository';
 import { recordFalseAlarm } from '../verification/false-alarms';
 import { getVisibleIncident } from './incident-access';
+import { isJoinedRequest } from './incident-attention';
 import { assertIncidentOpen, changeIncident } from './incident-change';
 import { lockIncident } from './incident-repository';
 import { acknowledgeIncident, closeIncident } from './status-transitions';
@@ -61,7 +62,7 @@ async function assertNoUnseenRequest(
   const updates = await listUpdates(transaction, id);
   const lastSeenIndex = updates.findIndex((update) => update.id === lastSeenUpdateId);
   const unseenUpdates = updates.slice(lastSeenIndex + 1);
-  if (unseenUpdates.some(({ kind }) => kind === 'repeated_sos' || kind === 'report_added')) {
+  if (unseenUpdates.some(isJoinedRequest)) {
     const message = `A request joined incident ${number} after update ${lastSeenUpdateId}`;
     throw new ApiError('unseen_request', message, { status, attentionReason });
   }
