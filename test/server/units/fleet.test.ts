@@ -116,12 +116,19 @@ describe('crews', () => {
 });
 
 describe('retirement', () => {
-  test('removes the unit from the list and from its crew', async () => {
+  test('removes the unit from the list', async () => {
     const unit = await server.createUnit();
 
     await dispatcher.delete(`/units/${unit.id}`);
 
     expect((await dispatcher.get('/units')).body.items).toEqual([]);
+  });
+
+  test('removes the unit from its crew', async () => {
+    const unit = await server.createUnit();
+
+    await dispatcher.delete(`/units/${unit.id}`);
+
     expect((await getCrewState(unit)).unit).toBeNull();
   });
 
