@@ -49,6 +49,10 @@ describe('Android manifest', () => {
   test.each(['android:allowBackup', 'android:usesCleartextTraffic'])('sets %s to false', (name) => {
     expect(application[name]).toBe('false');
   });
+
+  test("overrides a library's allowBackup, which would fail the manifest merge", () => {
+    expect(application['tools:replace']).toBe('android:allowBackup');
+  });
 });
 
 describe('Info.plist', () => {

@@ -91,6 +91,7 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/app/adaptive-icon.png', imageWidth: 240, backgroundColor: BRAND_COLOR },
     ],
+    './plugins/with-android-backup-override.cjs',
     './plugins/with-ios-backup-exclusion.cjs',
     './plugins/with-video-capture-query.cjs',
   ],
