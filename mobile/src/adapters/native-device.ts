@@ -1,5 +1,7 @@
 import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
 import type { Device } from '../services/device';
+import { deleteAndroidPickerFiles } from './android-picker-files';
 import { startAlarm } from './native-alarm';
 import { playHaptic } from './native-haptics';
 import { keepScreenAwake } from './native-keep-awake';
@@ -13,6 +15,8 @@ import { createNativeNotificationProvider } from './native-notifications';
 import { nativeTokenStorage, openPrivateStorage, openPublicStorage } from './native-storage';
 
 export function createNativeDevice(): Device {
+  // The camera also saves its photo, which can be an ID, after Android has terminated the app.
+  if (Platform.OS === 'android') deleteAndroidPickerFiles();
   return {
     createId: randomUUID,
     privateStorage: openPrivateStorage(),

@@ -1,7 +1,7 @@
 import { MEDIA_FORMATS } from '@dispatch/common/api/media';
 import { isVideoTooLong } from '@dispatch/common/domain/media-limits';
 import { randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import ImagePicker, { type ImageOrVideo } from 'react-native-image-crop-picker';
 import type {
@@ -10,6 +10,7 @@ import type {
   PickFailure,
   PickRequest,
 } from '../services/media/media-device';
+import { deleteAndroidPickerFiles } from './android-picker-files';
 import { compressVideo } from './android-video-compressor';
 import { deleteIfPresent, getMediaFile } from './native-media-files';
 
@@ -41,33 +42,6 @@ async function openPicker(request: PickRequest): Promise<ImageOrVideo[]> {
   return ImagePicker.openPicker({ ...options, multiple: true, maxFiles: maxCount });
 }
 
-/**
- * Android can return the path of the user's own gallery file, which must never be deleted. Every
- * directory that belongs to the app has the package name in its path.
- */
-function isOwnedByApp(file: File): boolean {
-  return Platform.OS === 'ios' || file.uri.includes(`/${Paths.document.parentDirectory.name}/`);
-}
-
-function deletePickerFiles(pickedFile: File, { filename }: ImageOrVideo): void {
-  if (!isOwnedByApp(pickedFile)) return;
-  deleteIfPresent(pickedFile);
-  // Android keeps the camera's full-size original beside the resized photo.
-  if (Platform.OS === 'android' && filename) {
-    deleteIfPresent(new File(pickedFile.parentDirectory, filename));
-  }
-}
-
-/**
- * A photo whose app Android terminated behind the camera stays in the app's Pictures directory,
- * and can be an ID. Only a later capture reveals that directory's path. The picker recreates it.
- */
-function deleteAbandonedCaptures(capturedFile: File): void {
-  const directory = capturedFile.parentDirectory;
-  const isCaptureDirectory = Platform.OS === 'android' && directory.name === 'Pictures';
-  if (isCaptureDirectory && isOwnedByApp(capturedFile)) deleteIfPresent(directory);
-}
-
 function getPickedFile({ path }: ImageOrVideo): File {
   return new File(path.startsWith('file://') ? path : `file://${path}`);
 }
@@ -93,25 +67,30 @@ async function storeItem(item: ImageOrVideo, directory: string): Promise<MediaFi
     await sourceFile.copy(storedFile);
   } finally {
     if (sourceFile !== pickedFile) deleteIfPresent(sourceFile);
-    deletePickerFiles(pickedFile, item);
+    // Android can return the path of the user's own gallery file, which must never be deleted.
+    if (Platform.OS === 'ios') deleteIfPresent(pickedFile);
   }
   return { key, kind, sizeBytes: storedFile.size, durationMs };
 }
 
+/** Another screen can open the picker while a video is still being compressed. */
+let activePickCount = 0;
+
 export const nativeMediaPicker: MediaPicker = {
   async pickMedia(request, directory) {
     const files: MediaFile[] = [];
+    activePickCount += 1;
     try {
       // One at a time: a cheap phone has one video encoder.
-      for (const item of await openPicker(request)) {
-        files.push(await storeItem(item, directory));
-        if (request.source === 'camera') deleteAbandonedCaptures(getPickedFile(item));
-      }
+      for (const item of await openPicker(request)) files.push(await storeItem(item, directory));
       return { files };
     } catch (error) {
       const code = error instanceof Error && 'code' in error ? String(error.code) : '';
       if (code === 'E_PICKER_CANCELLED') return { files };
       return { files, failure: FAILURES_BY_ERROR_CODE[code] ?? 'unreadable' };
+    } finally {
+      activePickCount -= 1;
+      if (Platform.OS === 'android' && activePickCount === 0) deleteAndroidPickerFiles();
     }
   },
 };

@@ -1,7 +1,7 @@
 import { nativeMediaPicker } from '@dispatch/mobile/src/adapters/native-media-picker';
 import { getVideoMetaData, Video } from 'react-native-compressor';
 import ImagePicker from 'react-native-image-crop-picker';
-import { fileSizes } from '../support/memory-file-system';
+import { EXTERNAL_APP_URI, fileSizes, Paths } from '../support/memory-file-system';
 import { waitForWarning } from '../support/native-errors';
 
 jest.mock('expo-file-system', () => require('../support/memory-file-system'));
@@ -14,7 +14,7 @@ jest.mock('react-native-image-crop-picker', () => ({
   openPicker: jest.fn(),
 }));
 
-const APP_PICTURES_URI = 'file:///storage/emulated/0/Android/data/org.example.app/files/Pictures';
+const APP_PICTURES_URI = `${EXTERNAL_APP_URI}/files/Pictures`;
 const GALLERY_URI = 'file:///storage/emulated/0/DCIM/Camera/video.mp4';
 const COMPRESSED_URI = 'file:///data/user/0/org.example.app/cache/compressed.mp4';
 const ORIGINAL_SIZE_BYTES = 80_000_000;
@@ -78,22 +78,30 @@ test('reports the duration -1 as unknown', async () => {
 test("deletes the camera's full-size original with the resized photo", async () => {
   const path = `${APP_PICTURES_URI}/resized.jpg`;
   fileSizes.set(path, 300).set(`${APP_PICTURES_URI}/image-1.jpg`, 4000);
-  ImagePicker.openCamera.mockResolvedValue({ path, mime: 'image/jpeg', filename: 'image-1.jpg' });
+  ImagePicker.openCamera.mockResolvedValue({ path, mime: 'image/jpeg' });
 
   await nativeMediaPicker.pickMedia({ source: 'camera', kind: 'photo' }, 'user');
 
   expect([...fileSizes.keys()]).toEqual([expect.stringContaining('/media/user/')]);
 });
 
-test('deletes the photo of a terminated launch at the next capture', async () => {
-  const [path, abandonedUri] = [
-    `${APP_PICTURES_URI}/image-2.jpg`,
-    `${APP_PICTURES_URI}/image-1.jpg`,
-  ];
-  fileSizes.set(path, 300).set(abandonedUri, 4000);
-  ImagePicker.openCamera.mockResolvedValue({ path, mime: 'image/jpeg' });
+test("deletes the picker's full-size copy of a library photo", async () => {
+  const path = `${APP_PICTURES_URI}/resized.jpg`;
+  fileSizes.set(path, 300).set(`${EXTERNAL_APP_URI}/cache/temp/1.jpg`, 4000);
+  ImagePicker.openPicker.mockResolvedValue({ path, mime: 'image/jpeg' });
 
-  await nativeMediaPicker.pickMedia({ source: 'camera', kind: 'photo' }, 'user');
+  await nativeMediaPicker.pickMedia({ source: 'library', kind: 'photo' }, 'user');
 
-  expect(fileSizes.has(abandonedUri)).toBe(false);
+  expect([...fileSizes.keys()]).toEqual([expect.stringContaining('/media/user/')]);
+});
+
+test("deletes the camera's video, of which the picker returns a copy", async () => {
+  const path = `${Paths.cache.uri}/react-native-image-crop-picker/video-1.mp4`;
+  fileSizes.set(path, ORIGINAL_SIZE_BYTES);
+  fileSizes.set(`${APP_PICTURES_URI}/video-1.mp4`, ORIGINAL_SIZE_BYTES);
+  ImagePicker.openCamera.mockResolvedValue({ path, mime: 'video/mp4', duration: 40_000 });
+
+  await nativeMediaPicker.pickMedia({ source: 'camera', kind: 'video' }, 'user');
+
+  expect([...fileSizes.keys()]).toEqual([expect.stringContaining('/media/user/')]);
 });

@@ -10,7 +10,7 @@ jest.mock('react-native-image-crop-picker', () => ({
   openPicker: jest.fn(),
 }));
 
-const PICKED_PATH = '/data/user/0/org.example.app/cache/photo.jpg';
+const PICKED_PATH = '/data/user/0/org.example.app/cache/react-native-image-crop-picker/photo.jpg';
 const takePhoto = () => nativeMediaPicker.pickMedia({ source: 'camera', kind: 'photo' }, 'user');
 
 beforeEach(() => {

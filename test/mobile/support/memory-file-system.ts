@@ -44,3 +44,4 @@ export const Paths = {
   document: new Entry('file:///data/user/0/org.example.app/files'),
   cache: new Entry('file:///data/user/0/org.example.app/cache'),
 };
+export const EXTERNAL_APP_URI = 'file:///sdcard/Android/data/org.example.app';

@@ -6,6 +6,7 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => bytes }));
+jest.mock('expo-file-system', () => require('./memory-file-system'));
 jest.mock('expo-notifications', () => ({
   AndroidAudioUsage: {},
   AndroidImportance: {},
