@@ -57,7 +57,6 @@ function StyledMap(props: MapViewProps): ReactNode {
           key={id}
           id={id}
           data={data}
-
           onPress={isPressable ? () => undefined : undefined}
         >
           {layers.map((layer) => (

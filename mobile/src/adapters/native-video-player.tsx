@@ -8,5 +8,14 @@ export function NativeVideoPlayer({ source, onError }: VideoPlayerProps): ReactN
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') onError();
   });
-  return <VideoView player={player} contentFit="contain" nativeControls style={{ flex: 1 }} />;
+  return (
+    <VideoView
+      player={player}
+      contentFit="contain"
+      nativeControls
+      // The viewer already fills the screen, and on iOS it can cover the system's own player.
+      fullscreenOptions={{ enable: false }}
+      style={{ flex: 1 }}
+    />
+  );
 }

@@ -1,54 +1,64 @@
 import { useFocusEffect } from 'expo-router';
-import { createContext, type ReactNode, use, useCallback, useId, useState } from 'react';
+import { createContext, type ReactNode, use, useCallback, useId } from 'react';
 import { Modal, type ModalProps, Platform } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import { createStore, type StoreApi, useStore } from 'zustand';
+import Animated, { FadeIn, useReducedMotion } from 'react-native-reanimated';
+import { FullWindowOverlay } from 'react-native-screens';
+import { createStore, useStore } from 'zustand';
+import { MOTION_DURATION_MS } from './tokens';
 
 /** An unmounted Modal gets no onDismiss, so this stands for the longest dismissal animation. */
 const DISMISSAL_DURATION_MS = 550;
 
-/** The modals of one presenter, oldest first. */
-function createModalQueue(): StoreApi<{ id: string }[]> {
-  return createStore<{ id: string }[]>(() => []);
-}
+/** Oldest first. */
+const modalQueue = createStore<{ id: string }[]>(() => []);
 
-const ModalQueueContext = createContext(createModalQueue());
+const IsInsideModalContext = createContext(false);
 
 function useIsFirstInQueue(): boolean {
-  const queue = use(ModalQueueContext);
   const id = useId();
   useFocusEffect(
     useCallback(() => {
       const entry = { id };
       const removeEntry = (): void =>
-        queue.setState((entries) => entries.filter((other) => other !== entry), true);
-      queue.setState((entries) => [...entries, entry], true);
+        modalQueue.setState((entries) => entries.filter((other) => other !== entry), true);
+      modalQueue.setState((entries) => [...entries, entry], true);
       return () => void setTimeout(removeEntry, DISMISSAL_DURATION_MS);
-    }, [queue, id]),
+    }, [id]),
   );
-  return useStore(queue, (entries) => entries[0]?.id === id);
+  return useStore(modalQueue, (entries) => entries[0]?.id === id);
 }
 
-/**
- * iOS never shows a modal that is presented while a sibling is open or closing, so this one waits.
- * A modal inside it has it as its presenter, and therefore a queue of its own.
- */
+/** iOS never shows a modal that is presented while a sibling is open or closing, so this one waits. */
 function QueuedModal({ children, ...props }: ModalProps): ReactNode {
-  const [childQueue] = useState(createModalQueue);
   if (!useIsFirstInQueue()) return null;
   return (
     <Modal {...props}>
-      <ModalQueueContext value={childQueue}>{children}</ModalQueueContext>
+      <IsInsideModalContext value>{children}</IsInsideModalContext>
     </Modal>
   );
 }
 
-const PlatformModal = Platform.OS === 'ios' ? QueuedModal : Modal;
-
 /**
- * Open while it is mounted. Do not unmount it together with a modal inside it: iOS then dismisses
- * only the inner one, and the outer one keeps blocking every touch.
+ * When two nested Modals unmount together, iOS dismisses only the inner one, and the outer one
+ * keeps blocking every touch. An overlay is a plain view, which needs no dismissal.
  */
+function NestedModal({ children }: ModalProps): ReactNode {
+  return (
+    <FullWindowOverlay>
+      <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)} style={{ flex: 1 }}>
+        {children}
+      </Animated.View>
+    </FullWindowOverlay>
+  );
+}
+
+function IosModal(props: ModalProps): ReactNode {
+  return use(IsInsideModalContext) ? <NestedModal {...props} /> : <QueuedModal {...props} />;
+}
+
+const PlatformModal = Platform.OS === 'ios' ? IosModal : Modal;
+
+/** Open while it is mounted. On iOS, one that is inside another would cover the system's camera. */
 export function AppModal({ animationType = 'slide', ...props }: ModalProps): ReactNode {
   return (
     <PlatformModal
