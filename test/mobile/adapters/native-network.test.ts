@@ -7,13 +7,15 @@ jest.mock('@react-native-community/netinfo', () =>
 
 const NONE = { type: 'none', isConnected: false };
 const WIFI = { type: 'wifi', isConnected: true };
-const CELLULAR = { type: 'cellular', isConnected: true };
+const CELLULAR = { type: 'cellular', isConnected: true, isInternetReachable: true };
+const SUSPENDED = { ...CELLULAR, isInternetReachable: false };
 
 test.each([
   ['the initial state', [WIFI], []],
   ['a change of signal strength', [WIFI, { ...WIFI, details: { strength: 20 } }], []],
   ['a loss and a return', [WIFI, NONE, WIFI], [false, true]],
   ['a switch to mobile data', [WIFI, CELLULAR], [true]],
+  ['mobile data that is suspended and resumes', [CELLULAR, SUSPENDED, CELLULAR], [true]],
   ['an unknown state', [NONE, { type: 'unknown', isConnected: null }], [true]],
 ])('reports the connection changes for %s', (_name, states, expectedChanges) => {
   const changes = [];
