@@ -37,13 +37,14 @@ export function createFakeDevice({
   phone.setState({ keepAwakeCount: 0, activeAlarmCount: 0 });
   const keychain = createFakeStorage(records, `${name}/keychain/`);
   const mediaDisk = createFakeStorage(records, `${name}/media/`);
+  const isDiskFull = (): boolean => phone.getState().isDiskFull;
   const network = createFakeNetwork(phone, Socket);
   const openUrl = async (url: string): Promise<void> =>
     phone.setState(({ openedUrls }) => ({ openedUrls: [...openedUrls, url] }));
   return {
     createId: () => crypto.randomUUID(),
-    privateStorage: createFakeStorage(records, `${name}/private/`),
-    publicStorage: createFakeStorage(records, `${name}/public/`),
+    privateStorage: createFakeStorage(records, `${name}/private/`, isDiskFull),
+    publicStorage: createFakeStorage(records, `${name}/public/`, isDiskFull),
     tokenStorage: {
       readToken: () => keychain.getString('token') ?? null,
       writeToken: (token) => keychain.set('token', token),

@@ -4,10 +4,12 @@ import type { KeyValueStorage } from '@dispatch/mobile/src/services/device';
 export function createFakeStorage(
   records: Record<string, string>,
   prefix: string,
+  isFull: () => boolean = () => false,
 ): KeyValueStorage {
   return {
     getString: (key) => records[prefix + key],
     set(key, value) {
+      if (isFull()) throw new Error(`Failed to set value for key "${key}"!`);
       records[prefix + key] = value;
     },
     remove: (key) => Reflect.deleteProperty(records, prefix + key),

@@ -12,6 +12,8 @@ export interface PhoneState {
   isSocketBlocked: boolean;
   isForeground: boolean;
   areTimersPaused: boolean;
+  /** Every write to the private and the public storage throws. */
+  isDiskFull: boolean;
   notificationPermission: PermissionState;
   /** Null for a build without remote push. */
   pushToken: string | null;
@@ -50,6 +52,7 @@ export function createPhoneStore(overrides: Partial<PhoneState> = {}): PhoneStor
     isSocketBlocked: false,
     isForeground: true,
     areTimersPaused: false,
+    isDiskFull: false,
     notificationPermission: 'granted',
     pushToken: null,
     shownNotifications: [],

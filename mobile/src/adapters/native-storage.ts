@@ -29,6 +29,8 @@ export function openPrivateStorage(): KeyValueStorage {
     id: 'private',
     encryptionKey: getEncryptionKey(),
     encryptionType: 'AES-256',
+    // By default, a loss of power during a write can discard the session and the whole outbox.
+    recoveryStrategy: 'recover-on-error',
   });
 }
 

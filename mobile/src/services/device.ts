@@ -7,7 +7,7 @@ export type Unsubscribe = () => void;
 /** `blocked` means that the system no longer shows its prompt, so only Settings can grant it. */
 export type PermissionState = 'undetermined' | 'granted' | 'denied' | 'blocked';
 
-/** Synchronous: a value is stored when `set` returns. */
+/** Synchronous: a value is stored when `set` returns. `set` throws when the disk is full. */
 export interface KeyValueStorage {
   getString(key: string): string | undefined;
   set(key: string, value: string): void;
@@ -30,7 +30,7 @@ interface SocketListeners {
 export interface Network {
   fetch: typeof fetch;
   openSocket(url: string, listeners: SocketListeners): { send(data: string): void; close(): void };
-  /** Also called for a switch between Wi-Fi and mobile data. The server may still be unreachable. */
+  /** Also called for a switch of network, and when data resumes. The server may still be unreachable. */
   onConnectionChange(listener: (isConnected: boolean) => void): Unsubscribe;
 }
 
