@@ -64,11 +64,12 @@ export function createFakeLocationProvider(phone: PhoneStore): LocationProvider 
       });
     },
     async startBackgroundUpdates() {
-      const { isForeground, locationPermission } = phone.getState();
+      const { isForeground, isLocationEnabled, locationPermission } = phone.getState();
       if (!isForeground || locationPermission !== 'granted') {
         throw new Error('Background updates require the foreground and the location permission');
       }
-      phone.setState({ isBackgroundLocationRunning: true });
+      // With the location switch off, Android reports success and never delivers a fix.
+      phone.setState({ isBackgroundLocationRunning: isLocationEnabled });
     },
     stopBackgroundUpdates: async () => phone.setState({ isBackgroundLocationRunning: false }),
   };

@@ -1,6 +1,5 @@
-import type { i18n as I18n } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Device } from '../device';
+import type { LocationDependencies } from './sharing-dependencies';
 
 type SharingPurpose = 'crew' | 'citizen';
 
@@ -14,10 +13,11 @@ export interface BackgroundUpdates {
   stopUnlessRequired(): Promise<void>;
 }
 
-export function createBackgroundUpdates(
-  { location, lifecycle }: Device,
-  i18n: I18n,
-): BackgroundUpdates {
+export function createBackgroundUpdates({
+  device: { location, lifecycle },
+  i18n,
+  positionWatcher,
+}: LocationDependencies): BackgroundUpdates {
   const store = createStore(() => ({ hasStartFailed: false }));
   const purposes = new Set<SharingPurpose>();
   let lastUpdate = Promise.resolve();
@@ -43,6 +43,10 @@ export function createBackgroundUpdates(
 
   // The system can end the service, or restore it without its options, and report neither.
   lifecycle.onForegroundChange((isForeground) => isForeground && restartService());
+  // Android never requests fixes for a service that was started while the location switch was off.
+  positionWatcher.store.subscribe(({ isServiceEnabled }, previous) => {
+    if (isServiceEnabled && !previous.isServiceEnabled) void restartService();
+  });
 
   return {
     store,

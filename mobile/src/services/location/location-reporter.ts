@@ -15,8 +15,8 @@ export interface LocationReporter {
 }
 
 export function createLocationReporter(dependencies: LocationDependencies): LocationReporter {
-  const { clock, device, i18n, positionWatcher, runDueWork, session } = dependencies;
-  const backgroundUpdates = createBackgroundUpdates(device, i18n);
+  const { clock, positionWatcher, runDueWork, session } = dependencies;
+  const backgroundUpdates = createBackgroundUpdates(dependencies);
   const crew = createCrewSharing({ ...dependencies, backgroundUpdates });
   const citizen = createCitizenSharing({ ...dependencies, backgroundUpdates });
 
