@@ -22,10 +22,10 @@ export function createNativeMediaFiles(): MediaFiles {
     deleteFile: (key) => deleteIfPresent(getMediaFile(key)),
     deleteDirectory: (directory) =>
       deleteIfPresent(new Directory(Paths.document, MEDIA_DIRECTORY_NAME, directory)),
-    async uploadFile(key, { url, headers, signal, onProgress }) {
+    async uploadFile(key, { url, headers, signal, onProgress, isBackground }) {
       const task = getMediaFile(key).createUploadTask(url, {
         httpMethod: 'PUT',
-        sessionType: 'background',
+        sessionType: isBackground ? 'background' : 'foreground',
         headers,
         signal,
         onProgress: ({ bytesSent, totalBytes }) =>

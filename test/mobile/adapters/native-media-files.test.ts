@@ -11,7 +11,7 @@ beforeEach(() => {
   createUploadTask.mockReturnValue({ uploadAsync: async () => ({ status: 507, body: '{}' }) });
 });
 
-test('streams the file with PUT in a background session', async () => {
+test('streams the file with PUT', async () => {
   await mediaFiles.uploadFile('user/a.jpg', request);
 
   expect(createUploadTask).toHaveBeenCalledWith(
@@ -19,10 +19,18 @@ test('streams the file with PUT in a background session', async () => {
     request.url,
     expect.objectContaining({
       httpMethod: 'PUT',
-      sessionType: 'background',
       headers: request.headers,
     }),
   );
+});
+
+test.each([
+  [true, 'background'],
+  [undefined, 'foreground'],
+])('for isBackground %s uses a %s session', async (isBackground, sessionType) => {
+  await mediaFiles.uploadFile('user/a.jpg', { ...request, isBackground });
+
+  expect(createUploadTask.mock.lastCall[2]).toMatchObject({ sessionType });
 });
 
 test('resolves with the status of an HTTP error', async () => {

@@ -31,6 +31,8 @@ export interface UploadOptions {
   /** `fraction` runs from 0 to 1. */
   onProgress?: (fraction: number) => void;
   signal?: AbortSignal;
+  /** On iOS, the upload continues while the app is suspended, and waits for days when offline. */
+  isBackground?: boolean;
 }
 
 interface UploadRequest extends UploadOptions {

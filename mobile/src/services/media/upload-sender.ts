@@ -64,7 +64,8 @@ export function createUploadSender(
       if (percent !== progressStore.getState()?.percent) progressStore.setState({ id, percent });
     }
     onProgress(0);
-    await uploadFile<Media>(services, getMediaPath(id), file, { signal, onProgress }).finally(() =>
+    const options = { signal, onProgress, isBackground: true };
+    await uploadFile<Media>(services, getMediaPath(id), file, options).finally(() =>
       progressStore.setState(null),
     );
     store.deleteUpload(upload);
