@@ -7,6 +7,7 @@ import {
 import { sendSos } from '@dispatch/mobile/src/services/sos-request';
 import { describe, expect, test } from 'vitest';
 import { submitSos } from '../support/incident-fixtures';
+import { dropResponse } from '../support/network-faults';
 import { advanceTime, startTestPhone } from '../support/test-phone';
 import { setUpTestServer } from '../support/test-server';
 
@@ -149,10 +150,7 @@ describe('while the SOS is queued', () => {
 
   test('delivers a first fix when the SOS had arrived and only its response was lost', async () => {
     const { phone, getDeliveredIncident } = await sendSosFromHome({ position: null }, (phone) => {
-      phone.interceptRequest = async ({ forwardRequest }) => {
-        await forwardRequest();
-        throw new TypeError('Network request failed');
-      };
+      phone.interceptRequest = dropResponse;
     });
 
     phone.setState({ position: ruralVillage });

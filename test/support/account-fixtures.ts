@@ -17,6 +17,12 @@ export async function signInByCode(server, phone, language?) {
   return { ...user, token, ...createHttpClient(server.url, token) };
 }
 
+export async function signInPhone(server, phone, phoneNumber) {
+  const account = await signInByCode(server, phoneNumber);
+  const user = await getCurrentUser(account);
+  phone.services.session.startSession({ token: account.token, user });
+}
+
 /** Without `overrides`, the profile equals that of `server.createCitizen()`. */
 export function putProfile(server, user, overrides?) {
   return user.put('/me/profile', {

@@ -5,7 +5,7 @@ import type { Services } from './create-services';
 import { CREW_STATE_KEY } from './query-keys';
 import { openAccountQueries } from './stored-queries';
 
-/** Removes callers' details from a staff phone when its user may no longer see them. */
+/** Removes the caller's details from a crew's phone when the assignment ends. */
 export function startCallerDataCleanup({
   api,
   device,
@@ -34,6 +34,4 @@ export function startCallerDataCleanup({
   realtime.onEvent(({ type }) => {
     if (type === 'incident_changed') refreshStoredAssignment().catch(ignoreRequestError);
   });
-
-  session.onExpiry((user) => openAccountQueries(device, user.id).deleteResults());
 }

@@ -58,6 +58,8 @@ export function createServices(apiUrl: string, device: Device): Services {
   const inbox = createNotificationInbox(api, session, realtime);
   const queryClient = createQueryClient(session);
   const positionWatcher = createPositionWatcher(device, clock);
+  const uploadQueue = createUploadQueue({ api, session, device, scheduler, outbox });
+  const reportDraft = createReportDraft(session, device);
 
   realtime.onEvent(({ type }) => type === 'ready' && outbox.flushEntries());
   startLocalNotifications({ clock, device, i18n, inbox, outbox, session });
@@ -75,12 +77,21 @@ export function createServices(apiUrl: string, device: Device): Services {
     clock,
     scheduler,
     session,
-    account: createAccountService({ api, device, i18n, outbox, scheduler, session }),
+    account: createAccountService({
+      api,
+      device,
+      i18n,
+      outbox,
+      reportDraft,
+      scheduler,
+      session,
+      uploadQueue,
+    }),
     api,
     queryClient,
     outbox,
-    uploadQueue: createUploadQueue({ api, session, device, scheduler, outbox }),
-    reportDraft: createReportDraft(session, device),
+    uploadQueue,
+    reportDraft,
     runDueWork,
     realtime,
     inbox,

@@ -2,26 +2,33 @@ import type { Session } from '@dispatch/common/api/auth';
 import type { User } from '@dispatch/common/api/users';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Device, Unsubscribe } from './device';
+import { createEmitter } from './emitter';
 import { readStoredValue, writeStoredValue } from './stored-value';
 
 const USER_KEY = 'user';
+
+interface SessionExpiry {
+  user: User;
+  /** False for a deletion on another phone, which the server's 401 does not reveal. */
+  isAccountDeleted: boolean;
+}
 
 export interface SessionManager {
   store: StoreApi<Session | null>;
   startSession(session: Session): void;
   updateUser(user: User): void;
-  /** For a token that the server rejects. The account's data stays for its next sign-in. */
+  /** For a token that the server rejects. The `onExpiry` listeners decide what data stays. */
   expireSession(): Promise<void>;
-  /** Also deletes everything that the account has stored on this phone. */
+  /** Also deletes the account's data. */
   endSession(): Promise<void>;
-  /** While true, a rejected token means that the account is deleted, so no data stays. */
+  /** Deletes every value and file that the account has stored on this phone. */
+  deleteAccountData(userId: string): void;
+  /** While true, a rejected token means that the account is deleted. */
   setDeletionPending(isPending: boolean): void;
   /** Called on sign-in, sign-out and expiry, and when the token's user gets another role. */
   onTokenChange(listener: () => void): Unsubscribe;
-  /** Called before the account's stores are deleted, so that files they name can be deleted. */
-  onSignOut(listener: () => void): void;
   /** Called before an expired session ends, while the account's stores can still be read. */
-  onExpiry(listener: (user: User) => void): void;
+  onExpiry(listener: (expiry: SessionExpiry) => void): Unsubscribe;
   /** A store that is saved on every change, encrypted, and separate for each account. */
   createAccountStore<State>(name: string, initialState: State): StoreApi<State>;
 }
@@ -30,7 +37,11 @@ export function getAccountKey(userId: string, name: string): string {
   return `account/${userId}/${name}`;
 }
 
-export function createSessionManager({ privateStorage, tokenStorage }: Device): SessionManager {
+export function createSessionManager({
+  privateStorage,
+  tokenStorage,
+  mediaFiles,
+}: Device): SessionManager {
   const store = createStore<Session | null>(() => {
     // The iOS keychain outlives an uninstall, so a token without a stored user is not a session.
     const user = readStoredValue<User | null>(privateStorage, USER_KEY, null);
@@ -38,8 +49,7 @@ export function createSessionManager({ privateStorage, tokenStorage }: Device): 
     return user && token ? { user, token } : null;
   });
 
-  const signOutListeners: (() => void)[] = [];
-  const expiryListeners: ((user: User) => void)[] = [];
+  const expiries = createEmitter<SessionExpiry>();
   let isDeletionPending = false;
 
   function onTokenChange(listener: () => void): Unsubscribe {
@@ -50,7 +60,7 @@ export function createSessionManager({ privateStorage, tokenStorage }: Device): 
   }
 
   function deleteAccountData(userId: string): void {
-    for (const listener of signOutListeners) listener();
+    mediaFiles.deleteDirectory(userId);
     const prefix = getAccountKey(userId, '');
     for (const key of privateStorage.getAllKeys()) {
       if (key.startsWith(prefix)) privateStorage.remove(key);
@@ -110,17 +120,17 @@ export function createSessionManager({ privateStorage, tokenStorage }: Device): 
     async expireSession() {
       const user = store.getState()?.user;
       if (!user) return;
-      if (isDeletionPending || user.deletionRequestedAt) return endSession();
-      for (const listener of expiryListeners) listener(user);
+      const isAccountDeleted = isDeletionPending || Boolean(user.deletionRequestedAt);
+      expiries.emit({ user, isAccountDeleted });
       await deleteCredentials();
     },
     endSession,
+    deleteAccountData,
     setDeletionPending(isPending) {
       isDeletionPending = isPending;
     },
     onTokenChange,
-    onSignOut: (listener) => signOutListeners.push(listener),
-    onExpiry: (listener) => expiryListeners.push(listener),
+    onExpiry: expiries.subscribe,
     createAccountStore,
   };
 }

@@ -1,15 +1,6 @@
-import type { i18n as I18n } from 'i18next';
-import type { ApiClient } from '../api/api-client';
-import type { Device } from '../device';
-import type { Outbox } from '../outbox/outbox';
-import type { Scheduler } from '../scheduler';
-import type { SessionManager } from '../session-manager';
+import type { Services } from '../create-services';
 
-export interface AccountDependencies {
-  api: ApiClient;
-  device: Device;
-  i18n: I18n;
-  outbox: Outbox;
-  scheduler: Scheduler;
-  session: SessionManager;
-}
+export type AccountDependencies = Pick<
+  Services,
+  'api' | 'device' | 'i18n' | 'outbox' | 'reportDraft' | 'scheduler' | 'session' | 'uploadQueue'
+>;

@@ -32,12 +32,16 @@ export function createVerificationDraft(dependencies: AccountDependencies): Veri
     if (replacedFile) device.mediaFiles.deleteFile(replacedFile.key);
   }
 
+  function deletePhotos(): void {
+    for (const kind of PHOTO_KINDS) if (store.getState().photos[kind]) setPhoto(kind, undefined);
+  }
+
   // This also covers a submission whose response was lost, and a verification in person.
   session.store.subscribe((current) => {
-    if (current?.user.verification !== 'verified' && current?.user.reviewReason !== 'photos')
-      return;
-    for (const kind of PHOTO_KINDS) if (store.getState().photos[kind]) setPhoto(kind, undefined);
+    const user = current?.user;
+    if (user?.verification === 'verified' || user?.reviewReason === 'photos') deletePhotos();
   });
+  session.onExpiry(deletePhotos);
 
   return {
     store,

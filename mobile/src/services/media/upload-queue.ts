@@ -74,10 +74,6 @@ export function createUploadQueue(
     activeRequest?.abort();
     resumeUploads();
   });
-  session.onSignOut(() => {
-    const userId = session.store.getState()?.user.id;
-    if (userId) device.mediaFiles.deleteDirectory(userId);
-  });
   applyOutboxState();
 
   return {
