@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import {
   createNativeLocation,
   Location,
@@ -69,7 +70,7 @@ test('removes a watch that is stopped before it has started', async () => {
   Location.watchPositionAsync.mockResolvedValueOnce({ remove });
 
   provider.watchPosition(jest.fn())();
-  await new Promise((resolve) => setTimeout(resolve));
+  await setImmediate();
 
   expect(remove).toHaveBeenCalledTimes(1);
 });
