@@ -3,6 +3,7 @@ import type { SuggestedUnit } from '@dispatch/common/api/units';
 import type { Coordinates } from '@dispatch/common/domain/coordinates';
 import { isSuitableUnitKind, type UnitKind } from '@dispatch/common/domain/incident-type';
 import type { Province } from '../../province/province';
+import { simplifyRoute } from '../../province/routing/route-geometry';
 import { compareEstimates, estimateStraightLine } from '../../province/routing/travel-estimates';
 import type { ServerContext } from '../../server-context';
 import { getIncident } from '../incidents/incident-repository';
@@ -40,7 +41,7 @@ export function findUnitRoute(
 ): Route {
   return origin.kind === 'boat'
     ? { ...estimateStraightLine(origin, destination), geometry: null }
-    : province.findRoute(origin, destination);
+    : simplifyRoute(province.findRoute(origin, destination));
 }
 
 export function estimateUnitTravel(
