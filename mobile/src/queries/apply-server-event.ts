@@ -7,7 +7,6 @@ import {
   HOTLINES_KEY,
   INCIDENT_KEY,
   INCIDENT_LIST_KEY,
-  PROVINCE_KEY,
   REVIEWS_KEY,
   ROAD_CLOSURES_KEY,
   STAFF_KEY,
@@ -18,13 +17,6 @@ import { refreshQueries } from './refresh-queries';
 
 /** Every connected phone gets `alerts_changed` at the same moment, so their refetches are spread. */
 const MAX_ALERT_REFETCH_DELAY_MS = 3000;
-
-/** For a first connection, a reconnection, a return to the foreground, and polling. */
-export function refetchLiveQueries(queryClient: QueryClient): void {
-  refreshQueries(queryClient, {
-    predicate: ({ queryKey, state }) => queryKey[0] !== PROVINCE_KEY || state.status === 'error',
-  });
-}
 
 export function applyServerEvent(queryClient: QueryClient, event: ServerEvent): void {
   const invalidateKey = (...queryKey: string[]): void => refreshQueries(queryClient, { queryKey });

@@ -1,11 +1,13 @@
 import { focusManager } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { useServices } from '../app-context';
-import { applyServerEvent, refetchLiveQueries } from './apply-server-event';
+import { useCallback, useEffect } from 'react';
+import { useServices, useUser } from '../app-context';
+import { applyServerEvent } from './apply-server-event';
+import { pollCitizenQueries, refetchLiveQueries } from './live-queries';
 
 /** Keeps queries current from the socket's events, and by refetching when it may have missed some. */
 export function useLiveUpdates(): void {
-  const { realtime, queryClient, outbox, device } = useServices();
+  const { realtime, queryClient, outbox, inbox, device } = useServices();
+  const isCitizen = useUser()?.role === 'citizen';
   // Pauses each refetchInterval in the background, where location sharing keeps timers running.
   useEffect(() => {
     focusManager.setFocused(device.lifecycle.isForeground());
@@ -20,16 +22,26 @@ export function useLiveUpdates(): void {
   );
 
   useEffect(
-    () => realtime.onRefetchNeeded(() => refetchLiveQueries(queryClient)),
-    [realtime, queryClient],
+    () =>
+      realtime.onRefetchNeeded((cause) => {
+        if (isCitizen && cause === 'poll') pollCitizenQueries(queryClient);
+        else refetchLiveQueries(queryClient);
+      }),
+    [realtime, queryClient, isCitizen],
   );
+
+  // Without a socket, no event follows a delivered write or accompanies a notification.
+  const refetchIfDisconnected = useCallback(() => {
+    if (realtime.store.getState() !== 'connected') refetchLiveQueries(queryClient);
+  }, [realtime, queryClient]);
+
+  useEffect(() => inbox.onArrival(refetchIfDisconnected), [inbox, refetchIfDisconnected]);
 
   useEffect(
     () =>
       outbox.store.subscribe(({ outcomes }, previous) => {
-        const isConnected = realtime.store.getState() === 'connected';
-        if (outcomes !== previous.outcomes && !isConnected) refetchLiveQueries(queryClient);
+        if (outcomes !== previous.outcomes) refetchIfDisconnected();
       }),
-    [outbox, realtime, queryClient],
+    [outbox, refetchIfDisconnected],
   );
 }

@@ -22,6 +22,8 @@ export const FIRST_RECONNECT_WINDOW_MS = 5 * SECOND_MS;
 
 export type ConnectionState = 'connecting' | 'connected' | 'disconnected';
 
+type RefetchCause = 'connection' | 'foreground' | 'poll';
+
 export interface RealtimeClient {
   store: StoreApi<ConnectionState>;
   onEvent(listener: (event: ServerEvent) => void): Unsubscribe;
@@ -29,7 +31,7 @@ export interface RealtimeClient {
    * Called whenever events may have been missed: on each connection, on a return to the
    * foreground, and at the polling interval while the socket is down.
    */
-  onRefetchNeeded(listener: () => void): Unsubscribe;
+  onRefetchNeeded(listener: (cause: RefetchCause) => void): Unsubscribe;
 }
 
 interface RealtimeDependencies {
@@ -53,7 +55,7 @@ export function createRealtimeClient({
 }: RealtimeDependencies): RealtimeClient {
   const store = createStore<ConnectionState>(() => 'connecting');
   const events = createEmitter<ServerEvent>();
-  const refetchRequests = createEmitter();
+  const refetchRequests = createEmitter<RefetchCause>();
   let currentSocket: { close(): void } | undefined;
   let failureCount = 0;
   let cancelSocketTimer: Unsubscribe | undefined;
@@ -68,7 +70,7 @@ export function createRealtimeClient({
   function schedulePoll(): void {
     cancelPolling = scheduler.startTimer(() => {
       schedulePoll();
-      refetchRequests.emit();
+      refetchRequests.emit('poll');
     }, POLLING_INTERVAL_MS);
   }
 
@@ -97,7 +99,7 @@ export function createRealtimeClient({
       failureCount = 0;
       stopPolling();
       store.setState('connected');
-      refetchRequests.emit();
+      refetchRequests.emit('connection');
     }
     events.emit(event);
     // Socket messages still arrive while Android has paused timers.
@@ -138,7 +140,7 @@ export function createRealtimeClient({
     if (!isForeground) return;
     scheduler.runDueTimers();
     if (!currentSocket) connectSocket();
-    refetchRequests.emit();
+    refetchRequests.emit('foreground');
   });
   connectSocket();
 
