@@ -22,7 +22,13 @@ interface PositionQueue {
   flush(): Promise<void>;
 }
 
-function toPositionReport({ lat, lng, headingDeg, speedKph, recordedAt }: Fix): PositionReport {
+export function toPositionReport({
+  lat,
+  lng,
+  headingDeg,
+  speedKph,
+  recordedAt,
+}: Fix): PositionReport {
   return {
     lat: Number(lat.toFixed(6)),
     lng: Number(lng.toFixed(6)),
