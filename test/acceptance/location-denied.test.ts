@@ -19,6 +19,17 @@ test('creates the incident at the village centroid and prompts for the pin', asy
   ]);
 });
 
+test('does not accept the unmoved village centroid as a manual pin', async () => {
+  const account = await server.createCitizen();
+  const incident = await submitSos(account, { lat: null, lng: null });
+  const citizen = await openPhone({ account, state, path: `/tracking/${incident.id}` });
+
+  await citizen.tapButton(/Set the pin/);
+
+  const confirmButton = citizen.page.getByRole('button', { name: 'Confirm this spot' });
+  expect(await confirmButton.isDisabled()).toBe(true);
+});
+
 test('moves the pin to a searched village and then by dragging the map', async () => {
   const village = villages.at(-1);
   const account = await server.createCitizen();

@@ -19,6 +19,7 @@ export const scenarios: Scenarios = {
     await capture(phone, 'tracking-pin-picker');
     const createdAt = new Date(Date.now() - 2 * MINUTE_MS);
     await server.context.database.updateTable('incidents').set({ createdAt }).execute();
+    await phone.page.getByTestId('map').last().click();
     await phone.tapButton('Confirm this spot');
     await phone.waitForText('No answer from dispatch yet');
     await capture(phone, 'tracking-overdue');

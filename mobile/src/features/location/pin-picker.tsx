@@ -35,6 +35,8 @@ export interface PinSearchProps {
 interface PinPickerProps {
   /** Null shows the whole province, and nothing can be confirmed until a point is chosen. */
   initialCoordinates: Coordinates | null;
+  /** For a village's centroid: confirming it unmoved would give dispatch a guess as an exact pin. */
+  isMoveRequired?: boolean;
   /** False when the user is not where the pin belongs. */
   canUseOwnLocation: boolean;
   /** Replaces the village search. */
@@ -47,6 +49,7 @@ interface PinPickerProps {
 /** A full-screen map for choosing a point. Open while it is mounted. */
 export function PinPicker({
   initialCoordinates,
+  isMoveRequired,
   canUseOwnLocation,
   search,
   onConfirm,
@@ -55,9 +58,10 @@ export function PinPicker({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const surfaceStyle = { backgroundColor: useTheme().colors.surface };
-  const { pin, isDragging, zoomToPin, mapProps } = usePinCamera(initialCoordinates);
+  const { pin, isDragging, hasMoved, zoomToPin, mapProps } = usePinCamera(initialCoordinates);
   const locationName = useLocationName(pin);
   const [isSearching, setIsSearching] = useState(false);
+  const isAwaitingMove = !hasMoved && (!pin || isMoveRequired);
   const SearchSheet = search?.Sheet ?? VillagePicker;
 
   function confirmPin({ lat, lng }: Coordinates): void {
@@ -97,13 +101,15 @@ export function PinPicker({
               {(pin && locationName) ?? t('location.pinTitle')}
             </Text>
             {pin && <Text isTabular>{formatCoordinates(pin)}</Text>}
-            <Text variant="secondary">{t('location.pinHint')}</Text>
+            <Text variant="secondary" color={isAwaitingMove ? 'warning' : 'textSecondary'}>
+              {t('location.pinHint')}
+            </Text>
           </ScrollView>
           <Column gap={8} style={styles.column}>
             {canUseOwnLocation && <OwnLocationButton onSelect={zoomToPin} />}
             <Button
               label={t('location.confirmPin')}
-              isDisabled={!pin || isDragging}
+              isDisabled={isAwaitingMove || isDragging}
               onPress={() => pin && confirmPin(pin)}
             />
           </Column>

@@ -11,6 +11,7 @@ interface PinCamera {
   /** Null until the user has chosen a point. */
   pin: Coordinates | null;
   isDragging: boolean;
+  hasMoved: boolean;
   /** Moves the pin and zooms to the streets around it. */
   zoomToPin(coordinates: Coordinates): void;
   mapProps: Partial<Pick<MapViewProps, 'camera' | 'onPress' | 'onUserMove' | 'onMoveEnd'>>;
@@ -21,20 +22,23 @@ export function usePinCamera(initialCoordinates: Coordinates | null): PinCamera 
   const durationMs = useReducedMotion() ? 0 : MOTION_DURATION_MS;
   const createCamera = (bounds: Bounds | undefined): MapCamera | undefined =>
     bounds && { bounds, padding: NO_PADDING, durationMs };
-  const [pin, setPin] = useState(initialCoordinates);
+  const [initialPin] = useState(initialCoordinates);
+  const [movedPin, setMovedPin] = useState<Coordinates>();
+  const pin = movedPin ?? initialPin;
   const [camera, setCamera] = useState(() => createCamera(getBounds(pin ? [pin] : [])));
   const [isDragging, setIsDragging] = useState(false);
   const visibleBoundsRef = useRef(camera?.bounds);
 
   function movePin(coordinates: Coordinates, bounds = getBounds([coordinates])): void {
     setIsDragging(false);
-    setPin(coordinates);
+    setMovedPin(coordinates);
     setCamera(createCamera(bounds));
   }
 
   return {
     pin,
     isDragging,
+    hasMoved: movedPin !== undefined,
     zoomToPin: (coordinates) => movePin(coordinates),
     mapProps: {
       camera,
@@ -46,7 +50,7 @@ export function usePinCamera(initialCoordinates: Coordinates | null): PinCamera 
       onUserMove: () => setIsDragging(true),
       onMoveEnd({ center, bounds }) {
         visibleBoundsRef.current = bounds;
-        if (isDragging) setPin(center);
+        if (isDragging) setMovedPin(center);
         setIsDragging(false);
       },
     },

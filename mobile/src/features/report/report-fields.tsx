@@ -6,7 +6,7 @@ import {
 import type { Coordinates } from '@dispatch/common/domain/coordinates';
 import type { ReportType } from '@dispatch/common/domain/incident-type';
 import type { ReactNode } from 'react';
-import { Controller, useController, useWatch } from 'react-hook-form';
+import { Controller, useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Stepper } from '../../ui/stepper';
@@ -22,6 +22,7 @@ function ContactFields({ form }: { form: ReportForm }): ReactNode {
         control={form.control}
         name="contactName"
         label={t('report.contactName')}
+        placeholder={t('report.optional')}
         invalidMessage={t('report.tooLong', { maxLength: MAX_NAME_LENGTH })}
         autoCapitalize="words"
         autoComplete="off"
@@ -30,6 +31,7 @@ function ContactFields({ form }: { form: ReportForm }): ReactNode {
         control={form.control}
         name="contactPhone"
         label={t('report.contactPhone')}
+        placeholder={t('report.optional')}
         hint={t('report.contactPhoneHint')}
         invalidMessage={t('report.contactPhoneInvalid')}
         keyboardType="phone-pad"
@@ -63,6 +65,7 @@ export function ReportFields({ form, type }: { form: ReportForm; type: ReportTyp
   const { t } = useTranslation();
   const { control } = form;
   const [isReporterAtScene, pin] = useWatch({ control, name: ['isReporterAtScene', 'pin'] });
+  const { errors } = useFormState({ control, name: 'pin' });
   const SceneLocation = isReporterAtScene ? OwnSceneLocation : RemoteSceneLocation;
 
   function setPin(newPin: Coordinates | null): void {
@@ -87,7 +90,7 @@ export function ReportFields({ form, type }: { form: ReportForm; type: ReportTyp
         value={isReporterAtScene}
         onChange={setIsReporterAtScene}
       />
-      <SceneLocation type={type} pin={pin} onChange={setPin} />
+      <SceneLocation type={type} pin={pin} isInvalid={Boolean(errors.pin)} onChange={setPin} />
       {!isReporterAtScene && <ContactFields form={form} />}
       <DescriptionField form={form} type={type} />
       <Controller

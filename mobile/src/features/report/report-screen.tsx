@@ -3,12 +3,12 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { useServices, useUser } from '../../app-context';
 import { useOpenIncidents } from '../../queries/incident-queries';
 import type { ReportDetails } from '../../services/report/report-draft';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { useIsDisconnected } from '../../ui/connection-state';
 import { IconTile } from '../../ui/icon';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
@@ -24,9 +24,9 @@ import { useReportSubmission } from './use-report-submission';
 
 function ReportEditor({ type }: { type: ReportType }): ReactNode {
   const { t } = useTranslation();
-  const { device, realtime } = useServices();
+  const { device } = useServices();
   const isVerified = useUser()?.verification === 'verified';
-  const isOffline = useStore(realtime.store) === 'disconnected';
+  const isOffline = useIsDisconnected();
   const openIncident = useOpenIncidents().data?.[0];
   const form = useReportForm(type);
   const { submitReport, addFiles } = useReportSubmission(type);

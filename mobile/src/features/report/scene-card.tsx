@@ -9,6 +9,7 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { useIsLargeText } from '../../ui/use-is-large-text';
+import { useTheme } from '../../ui/use-theme';
 import { createIncidentMarker } from '../incident/incident-appearance';
 import { PinPicker } from '../location/pin-picker';
 import { useLocationName } from '../location/use-location-name';
@@ -26,6 +27,9 @@ interface SceneCardProps {
   /** Where `coordinates` come from. */
   sourceText: string;
   isUncertain?: boolean;
+  isVillageCentroid?: boolean;
+  /** True after an attempt to send the report without a required pin. */
+  isInvalid: boolean;
   canUseOwnLocation: boolean;
   onChange: (pin: Coordinates) => void;
 }
@@ -36,10 +40,13 @@ export function SceneCard({
   coordinates,
   sourceText,
   isUncertain,
+  isVillageCentroid,
+  isInvalid,
   canUseOwnLocation,
   onChange,
 }: SceneCardProps): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const locationName = useLocationName(coordinates);
   const [isPicking, setIsPicking] = useState(false);
@@ -47,7 +54,7 @@ export function SceneCard({
   const provinceBounds = useProvince().data?.bounds;
   const { camera } = useMapCamera(getBounds(markers) ?? provinceBounds, NO_PADDING);
   return (
-    <Card isPadded={false}>
+    <Card isPadded={false} style={isInvalid && { borderWidth: 1.5, borderColor: colors.danger }}>
       <Touchable onPress={() => setIsPicking(true)}>
         <View aria-hidden style={styles.map}>
           <ProvinceMap camera={camera} markers={markers} isInteractive={false} />
@@ -67,6 +74,7 @@ export function SceneCard({
       {isPicking && (
         <PinPicker
           initialCoordinates={coordinates}
+          isMoveRequired={isVillageCentroid}
           canUseOwnLocation={canUseOwnLocation}
           onConfirm={onChange}
           onClose={() => setIsPicking(false)}

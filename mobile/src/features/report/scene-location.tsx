@@ -16,6 +16,7 @@ import { SceneCard } from './scene-card';
 interface SceneLocationProps {
   type: ReportType;
   pin: Coordinates | null;
+  isInvalid: boolean;
   onChange: (pin: Coordinates) => void;
 }
 
@@ -61,6 +62,7 @@ export function OwnSceneLocation({ pin, ...cardProps }: SceneLocationProps): Rea
         coordinates={pin ?? usedFix ?? homeVillage ?? null}
         sourceText={[t(`report.source.${source}`), accuracyText].filter(Boolean).join(' · ')}
         isUncertain={isLowAccuracy(source, accuracyM)}
+        isVillageCentroid={source === 'village_centroid'}
         canUseOwnLocation
       />
       {!pin && permission && permission !== 'granted' && (

@@ -78,6 +78,7 @@ function TrackingView({
       {isPickingPin && (
         <PinPicker
           initialCoordinates={incident}
+          isMoveRequired={incident.locationSource === 'village_centroid'}
           canUseOwnLocation={incident.isReporterAtScene}
           onConfirm={movePin}
           onClose={() => setIsPickingPin(false)}
