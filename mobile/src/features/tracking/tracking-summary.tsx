@@ -8,6 +8,7 @@ import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { useNowMs } from '../../ui/use-now';
 import { AddNoteButton } from './add-note-button';
+import { findCurrentMessage } from './current-message';
 import { hasRequestAtOtherScene } from './other-scene';
 import { CancellationNotice, DispatcherMessage, OtherSceneNotice } from './tracking-notices';
 import { TrackingStatus } from './tracking-status';
@@ -36,7 +37,7 @@ export function TrackingSummary({ incident, onAddMedia }: TrackingSummaryProps):
   if (isClosedStatus(incident.status)) {
     return <TrackingStatus incident={incident} nowMs={Date.parse(incident.updatedAt)} />;
   }
-  const message = incident.updates.findLast(({ kind }) => kind === 'dispatcher_message');
+  const message = findCurrentMessage(incident.updates);
   return (
     <>
       <LiveStatus incident={incident} />
