@@ -3,8 +3,8 @@ import { AccessibilityInfo } from 'react-native';
 import { offlineApi } from './support/offline-api';
 import { renderApp, router } from './support/render-app';
 
-async function startCountdown() {
-  const app = renderApp(offlineApi, { role: 'citizen', state: { isAirplaneMode: true } });
+async function startCountdown(state = {}) {
+  const app = renderApp(offlineApi, { role: 'citizen', state: { isAirplaneMode: true, ...state } });
   const button = await screen.findByRole('button', { name: 'Send SOS' });
   const playHaptic = jest.spyOn(app.services.device, 'playHaptic');
   AccessibilityInfo.announceForAccessibility.mockClear();
@@ -20,6 +20,12 @@ test('announces each second and then that the SOS is queued', async () => {
       /^Sending SOS in 3\|2\|1\|.*Your SOS is queued/s,
     ),
   );
+});
+
+test('promises only the home barangay while the phone has no fix', async () => {
+  await startCountdown({ position: null });
+
+  expect(await screen.findByText(/your name and your home barangay/)).toBeOnTheScreen();
 });
 
 test('vibrates once in each second', async () => {

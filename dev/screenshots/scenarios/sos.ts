@@ -73,9 +73,16 @@ export const scenarios: Scenarios = {
 
   async refusedSos({ server, createAccount, openPhone, capture }) {
     const account = await createAccount('citizen');
-    const phone = await openPhone({ account, state: { position: null } });
-    await phone.tapButton('Send SOS');
+    const phone = await openPhone({
+      account,
+      state: { position: null },
+      preparePage: (page) => page.clock.install(),
+    });
+    await phone.waitForText('Finding your location');
+    await pauseInCountdown(phone, 'Send SOS');
+    await capture(phone, 'countdown-without-location');
     await server.context.database.updateTable('users').set({ verification: 'pending' }).execute();
+    await phone.page.clock.resume();
     await phone.waitForText('No dispatcher has your request');
     await capture(phone, 'sending-refused');
   },

@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +33,8 @@ export function Countdown({ isPractice, onFinish, onCancel }: CountdownProps): R
   const insets = useSafeAreaInsets();
   const { base, dark } = isPractice ? PRACTICE_COLORS : SOS_COLORS;
   const catalog = isPractice ? 'practice' : 'sos';
-  const locationName = useLocationName(usePosition().fix);
+  const { fix } = usePosition();
+  const locationName = useLocationName(fix);
   const { remainingSeconds, cancelCountdown } = useCountdown(onFinish, onCancel);
   useAnnouncement(
     remainingSeconds === COUNTDOWN_SECONDS
@@ -45,19 +47,26 @@ export function Countdown({ isPractice, onFinish, onCancel }: CountdownProps): R
       <StatusBar style="light" />
       <SosGradient topColor={base} bottomColor={dark} />
       <ScrollView contentContainerStyle={[styles.content, { paddingTop: insets.top + 16 }]}>
-        <Column gap={8}>
+        <Column gap={8} align="center">
           <Text role="heading" variant="display" color="white" align="center">
             {t(`${catalog}.countdownTitle`)}
           </Text>
-          <Text color="white" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {t(`${catalog}.countdownMessage`)}
+          <Text
+            color="white"
+            align="center"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.message}
+          >
+            {t(
+              fix || isPractice ? `${catalog}.countdownMessage` : 'sos.countdownMessageWithoutFix',
+            )}
           </Text>
         </Column>
         <CountdownRing remainingSeconds={remainingSeconds} />
         <Row gap={8} style={styles.location}>
-          <Icon icon={MapPin} color="white" size={18} />
+          <Icon icon={fix ? MapPin : MapPinOff} color="white" size={18} />
           <Text variant="secondaryStrong" color="white" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {locationName ?? t('location.own')}
+            {fix ? (locationName ?? t('location.own')) : t('sos.unknownLocationTitle')}
           </Text>
         </Row>
       </ScrollView>
@@ -83,6 +92,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 20,
     paddingBottom: 16,
   },
+  message: { maxWidth: 280 },
   location: {
     maxWidth: '100%',
     paddingHorizontal: 16,
