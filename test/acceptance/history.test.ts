@@ -1,6 +1,6 @@
 import { CREW_STATUSES } from '@dispatch/common/domain/incident-status';
 import { expect, test } from 'vitest';
-import { setUpAcceptanceTest } from '../support/acceptance';
+import { expectText, setUpAcceptanceTest } from '../support/acceptance';
 import {
   createDispatchedIncident,
   postCrewStatus,
@@ -30,6 +30,15 @@ test('shows a resolved incident with its full status timeline', async () => {
   await expect
     .poll(() => citizen.page.innerText('body'))
     .toMatch(new RegExp(expectedTitles.join('.*'), 's'));
+});
+
+test('labels an incident that ended without help as closed', async () => {
+  const { citizen: account, dispatcher, incident } = await createDispatchedIncident(server);
+  await postStatus(dispatcher, incident, 'resolved', 'not_found');
+
+  const citizen = await openPhone({ account, path: '/history' });
+
+  await expectText(citizen, /^Closed$/);
 });
 
 test('loads the next page at the end of the list', async () => {

@@ -40,12 +40,12 @@ function formatResponseTime(t: TFunction, incident: IncidentDetail): string | un
 function EntryHeader({ incident }: { incident: Incident }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useDateFormat();
-  const { type, requestedAt, progress } = incident;
+  const { type, requestedAt } = incident;
   return (
     <ScreenHeader
       title={t(`incident.type.${type}`)}
       subtitle={formatDate(requestedAt)}
-      trailing={<ProgressBadge progress={progress} />}
+      trailing={<ProgressBadge incident={incident} />}
     />
   );
 }

@@ -14,23 +14,23 @@ import { ProgressBadge } from './progress-badge';
 
 export function HistoryRow({ incident }: { incident: Incident }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatTime } = useDateFormat();
-  const { id, type, status, progress, requestedAt } = incident;
+  const { formatListTime } = useDateFormat();
+  const { id, type, status, requestedAt } = incident;
   const { icon, tone } = INCIDENT_APPEARANCES[type];
   const path = isClosedStatus(status) ? `/history/${id}` : `/tracking/${id}`;
   return (
     <Touchable onPress={() => router.navigate(path)}>
       <Row gap={12} align="flex-start" style={{ padding: 16 }}>
         <IconTile icon={icon} tone={tone} />
-        <Column flex={1}>
+        <Column flex={1} gap={2}>
           <Row gap={4} justify="space-between" isWrapping>
             <Text variant="label">{t(`incident.type.${type}`)}</Text>
-            <ProgressBadge progress={progress} />
+            <ProgressBadge incident={incident} />
           </Row>
           <Text variant="secondary" color="text">
             {formatIncidentVillage(t, incident)}
           </Text>
-          <Text variant="secondary">{`${formatDate(requestedAt)} · ${formatTime(requestedAt)}`}</Text>
+          <Text variant="secondary">{formatListTime(requestedAt)}</Text>
         </Column>
       </Row>
     </Touchable>

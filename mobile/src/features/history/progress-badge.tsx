@@ -1,10 +1,13 @@
-import type { IncidentProgress } from '@dispatch/common/domain/incident-progress';
+import type { Incident } from '@dispatch/common/api/incidents';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../ui/badge';
-import { PROGRESS_APPEARANCES } from '../incident/progress-appearance';
+import { getTrackingAppearance, isResolvedWithoutHelp } from '../tracking/tracking-appearance';
 
-export function ProgressBadge({ progress }: { progress: IncidentProgress }): ReactNode {
+export function ProgressBadge({ incident }: { incident: Incident }): ReactNode {
   const { t } = useTranslation();
-  return <Badge {...PROGRESS_APPEARANCES[progress]} label={t(`incident.progress.${progress}`)} />;
+  const label = isResolvedWithoutHelp(incident)
+    ? t('history.closed')
+    : t(`incident.progress.${incident.progress}`);
+  return <Badge {...getTrackingAppearance(incident)} label={label} />;
 }

@@ -1,46 +1,18 @@
 import type { InboxNotification, NotificationKind } from '@dispatch/common/api/notifications';
-import type { IncidentProgress } from '@dispatch/common/domain/incident-progress';
-import type { LucideIcon } from 'lucide-react-native';
-import Ambulance from 'lucide-react-native/icons/ambulance';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleX from 'lucide-react-native/icons/circle-x';
-import Eye from 'lucide-react-native/icons/eye';
-import Hospital from 'lucide-react-native/icons/hospital';
+import Headset from 'lucide-react-native/icons/headset';
+import Info from 'lucide-react-native/icons/info';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import MessageSquare from 'lucide-react-native/icons/message-square';
-import Navigation from 'lucide-react-native/icons/navigation';
-import Search from 'lucide-react-native/icons/search';
-import Send from 'lucide-react-native/icons/send';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Siren from 'lucide-react-native/icons/siren';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { Tone } from '../../ui/tokens';
+import { PROGRESS_APPEARANCES, type StatusAppearance } from '../incident/progress-appearance';
 
-interface Appearance {
-  icon: LucideIcon;
-  tone: Tone;
-}
-
-const STATUS_APPEARANCES: Record<IncidentProgress, Appearance> = {
-  submitted: { icon: Send, tone: 'progress' },
-  acknowledged: { icon: Eye, tone: 'progress' },
-  dispatched: { icon: Ambulance, tone: 'progress' },
-  en_route: { icon: Navigation, tone: 'progress' },
-  area_en_route: { icon: Navigation, tone: 'progress' },
-  area_on_scene: { icon: MapPin, tone: 'progress' },
-  finding_unit: { icon: Search, tone: 'warning' },
-  on_scene: { icon: MapPin, tone: 'success' },
-  transporting: { icon: Hospital, tone: 'progress' },
-  resolved: { icon: CircleCheck, tone: 'success' },
-  cancelled: { icon: CircleX, tone: 'neutral' },
-  false_alarm: { icon: CircleX, tone: 'neutral' },
-};
-
-const KIND_APPEARANCES: Record<NotificationKind, Appearance> = {
-  incident_status: STATUS_APPEARANCES.submitted,
-  dispatcher_message: { icon: MessageSquare, tone: 'progress' },
+const KIND_APPEARANCES: Record<NotificationKind, StatusAppearance> = {
+  incident_status: PROGRESS_APPEARANCES.submitted,
+  dispatcher_message: { icon: Headset, tone: 'progress' },
   alert: { icon: TriangleAlert, tone: 'warning' },
   verification_approved: { icon: ShieldCheck, tone: 'success' },
   verification_rejected: { icon: ShieldAlert, tone: 'danger' },
@@ -52,6 +24,8 @@ const KIND_APPEARANCES: Record<NotificationKind, Appearance> = {
   incident_unacknowledged: { icon: Siren, tone: 'danger' },
 };
 
-export function getNotificationAppearance({ kind, status }: InboxNotification): Appearance {
-  return status ? STATUS_APPEARANCES[status] : KIND_APPEARANCES[kind];
+export function getNotificationAppearance({ kind, status }: InboxNotification): StatusAppearance {
+  // A notification has no outcome, and a green check would claim that help was given.
+  if (status === 'resolved') return { icon: Info, tone: 'neutral' };
+  return status ? PROGRESS_APPEARANCES[status] : KIND_APPEARANCES[kind];
 }

@@ -24,7 +24,7 @@ export function NotificationSection({
   isRead,
 }: NotificationSectionProps): ReactNode {
   const { i18n } = useTranslation();
-  const { formatDate, formatTime } = useDateFormat();
+  const { formatListTime } = useDateFormat();
   if (notifications.length === 0) return null;
 
   function renderRow(notification: InboxNotification): ReactNode {
@@ -40,7 +40,7 @@ export function NotificationSection({
         subtitle={status ? undefined : text.body}
         onPress={() => router.navigate(getNotificationPath(notification))}
       >
-        <Text variant="secondary">{`${formatDate(createdAt)} · ${formatTime(createdAt)}`}</Text>
+        <Text variant="secondary">{formatListTime(createdAt)}</Text>
       </ListRow>
     );
   }

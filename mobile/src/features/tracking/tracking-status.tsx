@@ -2,7 +2,6 @@ import {
   findPrimaryAssignment,
   type IncidentProgress,
 } from '@dispatch/common/domain/incident-progress';
-import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from '../../ui/card';
@@ -12,8 +11,8 @@ import { StepBar } from '../../ui/step-bar';
 import { Text } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { EtaTile } from '../incident/eta-tile';
-import { PROGRESS_APPEARANCES, type StatusAppearance } from '../incident/progress-appearance';
 import { AssignedUnitRow } from './assigned-unit-row';
+import { getTrackingAppearance } from './tracking-appearance';
 import {
   formatDetail,
   formatHeadline,
@@ -34,12 +33,6 @@ const STEP_INDEXES: Partial<Record<IncidentProgress, number>> = {
   on_scene: 4,
   transporting: 4,
 };
-
-/** A request that was closed without help gets no green check. */
-function getAppearance({ progress, outcome }: TrackedProgress): StatusAppearance {
-  const isUnassisted = progress === 'resolved' && outcome !== 'assisted';
-  return isUnassisted ? { icon: Info, tone: 'neutral' } : PROGRESS_APPEARANCES[progress];
-}
 
 interface TrackingStatusProps {
   incident: TrackedProgress;
@@ -78,7 +71,7 @@ export function TrackingStatus({ incident, nowMs, isPractice }: TrackingStatusPr
         {hasEta && assignment?.estimate ? (
           <EtaTile estimate={assignment.estimate} isStale={isPositionStale(assignment, nowMs)} />
         ) : (
-          <IconTile {...getAppearance(incident)} size={52} />
+          <IconTile {...getTrackingAppearance(incident)} size={52} />
         )}
       </Row>
       {stepIndex !== undefined && (
