@@ -27,7 +27,7 @@ export function Banner({ tone, icon, title, message, onPress }: BannerProps): Re
           {title}
         </Text>
         {message ? (
-          <Text variant="secondary" color={tone}>
+          <Text variant="secondary" color="text">
             {message}
           </Text>
         ) : null}

@@ -1,23 +1,19 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { ListRow } from './list-row';
 import { Touchable } from './touchable';
 import { useTheme } from './use-theme';
 
-const ICONS = {
-  radio: { selected: CircleCheck, unselected: Circle },
-  checkbox: { selected: SquareCheck, unselected: Square },
-};
+const MARK_SIZE = 24;
+const MARK_RADII = { radio: MARK_SIZE / 2, checkbox: 7 };
 
 interface ChoiceRowProps {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
-  role?: keyof typeof ICONS;
+  role?: keyof typeof MARK_RADII;
   isSelected: boolean;
   onPress: () => void;
 }
@@ -29,7 +25,7 @@ export function ChoiceRow({
   onPress,
   ...row
 }: ChoiceRowProps): ReactNode {
-  const { tints } = useTheme();
+  const { colors, tints } = useTheme();
   return (
     <Touchable
       role={role}
@@ -40,12 +36,29 @@ export function ChoiceRow({
       <ListRow
         {...row}
         trailing={
-          <Icon
-            icon={ICONS[role][isSelected ? 'selected' : 'unselected']}
-            color={isSelected ? 'progress' : 'textSecondary'}
-          />
+          <View
+            style={[
+              styles.mark,
+              { borderRadius: MARK_RADII[role] },
+              isSelected
+                ? { backgroundColor: colors.progress, borderColor: colors.progress }
+                : { borderColor: colors.textSecondary },
+            ]}
+          >
+            {isSelected && <Icon icon={Check} color="onFill" size={18} />}
+          </View>
         }
       />
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  mark: {
+    width: MARK_SIZE,
+    height: MARK_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+  },
+});

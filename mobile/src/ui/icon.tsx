@@ -25,17 +25,20 @@ interface IconTileProps {
   icon: LucideIcon;
   tone: Tone;
   size?: number;
+  /** For a background of the same tint, on which the tile would have no edge. */
+  isFilled?: boolean;
 }
 
-export function IconTile({ icon, tone, size = 44 }: IconTileProps): ReactNode {
-  const { tints } = useTheme();
+export function IconTile({ icon, tone, size = 44, isFilled }: IconTileProps): ReactNode {
+  const { colors, tints } = useTheme();
+  const backgroundColor = isFilled ? colors[tone] : tints[tone];
   return (
     <Column
       align="center"
       justify="center"
-      style={{ width: size, height: size, borderRadius: size * 0.32, backgroundColor: tints[tone] }}
+      style={{ width: size, height: size, borderRadius: size * 0.32, backgroundColor }}
     >
-      <Icon icon={icon} color={tone} size={Math.round(size * 0.52)} />
+      <Icon icon={icon} color={isFilled ? 'onFill' : tone} size={Math.round(size * 0.52)} />
     </Column>
   );
 }

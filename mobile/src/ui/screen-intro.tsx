@@ -1,10 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { IconTile } from './icon';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './text';
 import type { Tone } from './tokens';
 import { useIsLargeText } from './use-is-large-text';
+import { useIsShortScreen } from './use-is-short-screen';
 
 interface ScreenIntroProps {
   icon: LucideIcon;
@@ -13,18 +14,23 @@ interface ScreenIntroProps {
   message: string;
 }
 
-/** Opens a screen that has one thing to say or ask. */
+/**
+ * Opens a screen that has one thing to say or ask. On a short screen the icon stands beside the
+ * title, so that what follows fits above the footer and the keyboard.
+ */
 export function ScreenIntro({ icon, tone, title, message }: ScreenIntroProps): ReactNode {
   const isLargeText = useIsLargeText();
+  const isShortScreen = useIsShortScreen();
+  const TitleLayout = isShortScreen ? Row : Column;
   return (
-    <Column gap={16} style={{ paddingVertical: 8 }}>
-      {!isLargeText && <IconTile icon={icon} tone={tone} size={64} />}
-      <Column gap={8}>
-        <Text role="heading" variant="title">
+    <Column gap={8} style={{ paddingVertical: isShortScreen ? 0 : 8 }}>
+      <TitleLayout gap={isShortScreen ? 12 : 16}>
+        {!isLargeText && <IconTile icon={icon} tone={tone} size={isShortScreen ? 48 : 64} />}
+        <Text role="heading" variant={isShortScreen ? 'heading' : 'title'}>
           {title}
         </Text>
-        <Text color="textSecondary">{message}</Text>
-      </Column>
+      </TitleLayout>
+      <Text color="textSecondary">{message}</Text>
     </Column>
   );
 }

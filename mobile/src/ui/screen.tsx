@@ -10,6 +10,9 @@ import { useIsTablet } from './use-is-tablet';
 import { useRefresh } from './use-refresh';
 import { useTheme } from './use-theme';
 
+/** Kept visible under a focused input, for its counter, hint or error. */
+const FIELD_MESSAGE_HEIGHT = 40;
+
 /** True above a bottom tab bar, which already covers the bottom inset. */
 export const HasBottomTabBarContext = createContext(false);
 
@@ -48,7 +51,7 @@ export function Screen({
       {isScrolled && <ScrollEdge />}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={footerHeight + SCREEN_MARGIN}
+          bottomOffset={footerHeight + FIELD_MESSAGE_HEIGHT}
           keyboardShouldPersistTaps="handled"
           onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
           refreshControl={onRefresh && <RefreshControl {...refresh} />}

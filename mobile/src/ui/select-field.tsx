@@ -31,7 +31,7 @@ export function SelectField({
 }: SelectFieldProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <Column gap={8}>
+    <Column gap={6}>
       {!isLabelHidden && <Text variant="secondaryStrong">{label}</Text>}
       <Touchable
         aria-label={value ? `${label}: ${value}` : label}

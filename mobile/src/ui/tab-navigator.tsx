@@ -94,7 +94,7 @@ export function TabNavigator({ tabs }: { tabs: Tab[] }): ReactNode {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   rail: { width: 80, gap: 12, borderRightWidth: 1 },
-  tab: { alignItems: 'center', gap: 2, paddingVertical: 6 },
+  tab: { alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 4 },
   // A tab with a long label takes more than an equal share of the bar.
   barTab: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 4 },
   indicator: { paddingHorizontal: 16, paddingVertical: 3, borderRadius: 14 },

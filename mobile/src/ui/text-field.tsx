@@ -38,7 +38,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.progress : colors.border;
   return (
-    <Column gap={8}>
+    <Column gap={6}>
       {!isLabelHidden && <Text variant="secondaryStrong">{label}</Text>}
       <Column
         style={[

@@ -75,12 +75,14 @@ function PracticeSummary({ onRestart }: { onRestart: () => void }): ReactNode {
         </>
       }
     >
-      <ScreenIntro
-        icon={CircleCheck}
-        tone="success"
-        title={t('practice.summary.title')}
-        message={t('practice.summary.message')}
-      />
+      <Column style={{ paddingTop: 12 }}>
+        <ScreenIntro
+          icon={CircleCheck}
+          tone="success"
+          title={t('practice.summary.title')}
+          message={t('practice.summary.message')}
+        />
+      </Column>
       <VerificationBanner />
       <CardList>
         {REMINDERS.map(({ name, icon }) => (

@@ -54,9 +54,9 @@ export function BirthdateField({ control }: { control: Control<ProfileRequest> }
   }
 
   return (
-    <Column gap={8}>
+    <Column gap={6}>
       <Text variant="secondaryStrong">{t('profile.birthdate.label')}</Text>
-      <Row gap={4} isWrapping>
+      <Row gap={6} isWrapping>
         <Column style={{ flexGrow: 3, width: 152 * fontScale }}>
           <SelectField
             label={t('profile.birthdate.month')}
@@ -68,7 +68,7 @@ export function BirthdateField({ control }: { control: Control<ProfileRequest> }
           />
         </Column>
         {renderNumberField('day', 2, 84)}
-        {renderNumberField('year', 4, 82)}
+        {renderNumberField('year', 4, 80)}
       </Row>
       {fieldState.invalid && <FieldError message={t('profile.birthdate.invalid')} />}
       {isChoosingMonth && (

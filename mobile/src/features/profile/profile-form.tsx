@@ -5,6 +5,7 @@ import { type Control, useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../app-context';
 import { createFormResolver } from '../../ui/form-resolver';
+import { Column } from '../../ui/layout';
 import { FormTextField } from '../../ui/text-field';
 import { BirthdateField } from './birthdate-field';
 import { VillageField } from './village-field';
@@ -25,7 +26,7 @@ export function useProfileForm(): UseFormReturn<ProfileRequest> {
 export function ProfileFields({ control }: { control: Control<ProfileRequest> }): ReactNode {
   const { t } = useTranslation();
   return (
-    <>
+    <Column gap={16}>
       <FormTextField
         control={control}
         name="fullName"
@@ -48,6 +49,6 @@ export function ProfileFields({ control }: { control: Control<ProfileRequest> })
         keyboardType="phone-pad"
         autoComplete="off"
       />
-    </>
+    </Column>
   );
 }

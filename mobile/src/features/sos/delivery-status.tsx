@@ -10,25 +10,14 @@ import { useStore } from 'zustand';
 import { useServices } from '../../app-context';
 import type { RequestErrorCode } from '../../services/api/request-error';
 import { Badge } from '../../ui/badge';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { ScreenIntro } from '../../ui/screen-intro';
-import { Text } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
-import { useIsShortScreen } from '../../ui/use-is-short-screen';
 import { useNowMs } from '../../ui/use-now';
 
-/** A short screen gets no icon, which leaves room for the location that the citizen must read out. */
 function AnnouncedIntro(props: ComponentProps<typeof ScreenIntro>): ReactNode {
   useAnnouncement(props.title);
-  if (!useIsShortScreen()) return <ScreenIntro {...props} />;
-  return (
-    <Column gap={4}>
-      <Text role="heading" variant="heading" color={props.tone === 'danger' ? 'danger' : 'text'}>
-        {props.title}
-      </Text>
-      <Text color="textSecondary">{props.message}</Text>
-    </Column>
-  );
+  return <ScreenIntro {...props} />;
 }
 
 function RetryBadge({ nextAttemptAtMs }: { nextAttemptAtMs: number }): ReactNode {
