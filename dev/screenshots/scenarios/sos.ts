@@ -15,7 +15,8 @@ async function pauseInCountdown(
 }
 
 export const scenarios: Scenarios = {
-  async home({ createAccount, openPhone, capture, submitIncident, locations }) {
+  async home(context) {
+    const { createAccount, openPhone, capture, submitIncident, locations } = context;
     const account = await createAccount('citizen');
     const phone = await openPhone({ account, state: { position: null } });
     await phone.waitForText('Finding your location');
@@ -25,9 +26,14 @@ export const scenarios: Scenarios = {
     await capture(phone, 'home-low-accuracy');
     await phone.setState({ position: locations.townCenter, accuracyM: 8 });
     await phone.waitForText('within 8 m');
-    await submitIncident(account);
+    const incident = await submitIncident(account);
     await phone.waitForText('Tap to follow');
     await capture(phone, 'home-active-request');
+    const unit = await context.createUnit();
+    const assignment = await context.assignUnit(await createAccount('dispatcher'), incident, unit);
+    await context.reportStatus(unit, assignment, 'en_route');
+    await phone.waitForText('Help is on the way');
+    await capture(phone, 'home-help-on-the-way');
     await phone.setState({ isAirplaneMode: true });
     await phone.page.reload();
     await phone.waitForText('may have changed');

@@ -21,7 +21,7 @@ export const scenarios: Scenarios = {
     await server.context.database.updateTable('incidents').set({ createdAt }).execute();
     await phone.page.getByTestId('map').last().click();
     await phone.tapButton('Confirm this spot');
-    await phone.waitForText('No answer from dispatch yet');
+    await phone.waitForText('No answer yet');
     await capture(phone, 'tracking-overdue');
 
     await phone.setState({ isAirplaneMode: true });

@@ -93,6 +93,8 @@ export const THEMES: Record<ColorScheme, Theme> = {
 
 /** The SOS button and the countdown keep these in both themes. */
 export const SOS_COLORS = { light: '#E0362A', base: '#D3261B', dark: '#A9160E' };
+/** The SOS button of an account that is not verified. */
+export const LOCKED_SOS_COLORS = { light: '#6B7484', base: '#5B6474', dark: '#414A59' };
 /** Practice uses no red, so that it cannot be taken for a real SOS. */
 export const PRACTICE_COLORS = { light: '#7048E0', base: '#5B30CF', dark: '#3B1D8F' };
 

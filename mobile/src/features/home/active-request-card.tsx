@@ -1,3 +1,4 @@
+import type { Incident } from '@dispatch/common/api/incidents';
 import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
@@ -6,10 +7,35 @@ import { useStore } from 'zustand';
 import { useServices } from '../../app-context';
 import { findQueuedRequest } from '../../services/outbox/outbox-entries';
 import { Banner } from '../../ui/banner';
-import { INCIDENT_APPEARANCES } from '../incident/incident-appearance';
-import { formatHeadline } from '../tracking/tracking-text';
+import { useNowMs } from '../../ui/use-now';
+import { getTrackingAppearance } from '../tracking/tracking-appearance';
+import { formatHeadline, isAcknowledgementOverdue } from '../tracking/tracking-text';
 import { useCancellationState } from '../tracking/use-cancellation-state';
+import { HomeCard } from './home-card';
 import { useOpenRequest } from './use-open-request';
+
+interface OpenRequestCardProps {
+  incident: Incident;
+  isStale: boolean;
+  cancellationText: string | null;
+}
+
+function OpenRequestCard({ incident, isStale, cancellationText }: OpenRequestCardProps): ReactNode {
+  const { t } = useTranslation();
+  const isOverdue = isAcknowledgementOverdue(incident, useNowMs());
+  const { icon, tone } = getTrackingAppearance(incident);
+  const liveText = t(isOverdue ? 'tracking.overdue' : 'home.followRequest');
+  return (
+    <HomeCard
+      isHighlighted
+      tone={isStale ? 'warning' : tone}
+      icon={isStale ? CloudOff : icon}
+      title={formatHeadline(t, incident)}
+      message={cancellationText ?? (isStale ? t('home.staleRequest') : liveText)}
+      onPress={() => router.navigate(`/tracking/${incident.id}`)}
+    />
+  );
+}
 
 /** The queued request, otherwise the open incident. */
 export function ActiveRequestCard(): ReactNode {
@@ -21,7 +47,8 @@ export function ActiveRequestCard(): ReactNode {
   const cancellationState = useCancellationState(incident?.id);
   if (queuedEntry) {
     return (
-      <Banner
+      <HomeCard
+        isHighlighted
         tone="warning"
         icon={CloudOff}
         title={t('home.queued')}
@@ -35,12 +62,6 @@ export function ActiveRequestCard(): ReactNode {
     return cancellationText && <Banner tone="warning" icon={CloudOff} title={cancellationText} />;
   }
   return (
-    <Banner
-      tone={isStale ? 'warning' : 'progress'}
-      icon={isStale ? CloudOff : INCIDENT_APPEARANCES[incident.type].icon}
-      title={formatHeadline(t, incident)}
-      message={cancellationText ?? t(isStale ? 'home.staleRequest' : 'home.followRequest')}
-      onPress={() => router.navigate(`/tracking/${incident.id}`)}
-    />
+    <OpenRequestCard incident={incident} isStale={isStale} cancellationText={cancellationText} />
   );
 }

@@ -14,8 +14,7 @@ export function SosSection({ isVerified, onPress }: SosSectionProps): ReactNode 
   const { t } = useTranslation();
   const isDisconnected = useIsDisconnected();
   return (
-    <>
-      <SosButton onPress={onPress} />
+    <SosButton variant={isVerified ? 'active' : 'locked'} onPress={onPress}>
       {isVerified && isDisconnected ? (
         <Text aria-live="polite" variant="secondaryStrong" color="warning" align="center">
           {t('home.offlineHint')}
@@ -25,6 +24,6 @@ export function SosSection({ isVerified, onPress }: SosSectionProps): ReactNode 
           {t(isVerified ? 'home.sosHint' : 'home.unverifiedHint')}
         </Text>
       )}
-    </>
+    </SosButton>
   );
 }

@@ -56,10 +56,11 @@ function PracticeStart({
         </Text>
         <Text color="textSecondary">{t(`practice.${stage}.message`)}</Text>
       </Column>
-      <SosButton isPractice onPress={onStart} />
-      <Text variant="secondary" align="center">
-        {t('home.sosHint')}
-      </Text>
+      <SosButton variant="practice" onPress={onStart}>
+        <Text variant="secondary" align="center">
+          {t('home.sosHint')}
+        </Text>
+      </SosButton>
     </Screen>
   );
 }

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../app-context';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { ModalSheet } from '../../ui/modal-sheet';
 import { Text } from '../../ui/text';
@@ -35,7 +37,7 @@ export function VerificationRequiredSheet({ onClose }: { onClose: () => void }):
         </>
       }
     >
-      <Text variant="label">{t('verification.sosNotSent')}</Text>
+      <Banner tone="danger" icon={TriangleAlert} title={t('verification.sosNotSent')} />
       <Text color="textSecondary">{t(`verification.${state}.message`)}</Text>
     </ModalSheet>
   );
