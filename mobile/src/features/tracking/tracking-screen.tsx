@@ -18,6 +18,7 @@ import { usePosition } from '../location/use-position';
 import { MapSheetLayout } from '../map/map-sheet-layout';
 import { AddMediaSheet } from './add-media-sheet';
 import { PinPrompt } from './pin-prompt';
+import { ScenePill } from './scene-pill';
 import { TrackingDetails } from './tracking-details';
 import { TrackingFooter } from './tracking-footer';
 import { TrackingSkeleton } from './tracking-skeleton';
@@ -61,7 +62,11 @@ function TrackingView({
           <>
             <Row gap={12} justify="space-between" style={{ pointerEvents: 'box-none' }}>
               <BackButton isFloating />
-              {position && <PositionAgePill recordedAt={position.recordedAt} />}
+              {position ? (
+                <PositionAgePill recordedAt={position.recordedAt} />
+              ) : (
+                <ScenePill incident={incident} />
+              )}
             </Row>
             {staleBanner}
             <PinPrompt incident={incident} onPress={openPinPicker} />
