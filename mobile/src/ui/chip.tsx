@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
-import { RADII } from './tokens';
+import { FLOATING_SHADOW, RADII } from './tokens';
 import { Touchable } from './touchable';
 import { useTheme } from './use-theme';
 
@@ -14,9 +14,18 @@ interface ChipProps {
   onPress: () => void;
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
+  /** Adds a shadow, for a chip over a map. */
+  isFloating?: boolean;
 }
 
-export function Chip({ label, isSelected, onPress, icon, trailingIcon }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  icon,
+  trailingIcon,
+  isFloating,
+}: ChipProps): ReactNode {
   const { colors } = useTheme();
   const color = isSelected ? 'onFill' : 'text';
   return (
@@ -26,6 +35,7 @@ export function Chip({ label, isSelected, onPress, icon, trailingIcon }: ChipPro
         justify="center"
         style={[
           styles.chip,
+          isFloating && styles.floating,
           {
             backgroundColor: isSelected ? colors.text : colors.surface,
             borderColor: isSelected ? colors.text : colors.border,
@@ -45,4 +55,5 @@ export function Chip({ label, isSelected, onPress, icon, trailingIcon }: ChipPro
 const styles = StyleSheet.create({
   target: { justifyContent: 'center', maxWidth: '100%' },
   chip: { minHeight: 40, paddingHorizontal: 14, borderWidth: 1, borderRadius: RADII.pill },
+  floating: { boxShadow: FLOATING_SHADOW },
 });

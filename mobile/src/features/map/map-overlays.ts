@@ -9,11 +9,14 @@ export interface MapMarker extends Coordinates {
   /** Without an icon the marker is a dot, as for the user's own position. */
   icon?: MapIconName;
   hasHalo?: boolean;
+  /** For a landmark, which must not compete with incidents and units. */
+  isSmall?: boolean;
 }
 
 const MARKER_RADIUS = 17;
 const DOT_RADIUS = 8;
 const ICON_SIZE = 20;
+const SMALL_MARKER_SCALE = 0.65;
 
 /** A layer's icons are above all of its circles, so the last marker has layers of its own. */
 function createMarkerLayers(
@@ -29,9 +32,9 @@ function createMarkerLayers(
       type: 'circle',
       filter: ['==', ['get', 'isTop'], isTop],
       paint: {
-        'circle-radius': ['get', 'radius'],
+        'circle-radius': ['*', ['get', 'scale'], ['get', 'radius']],
         'circle-color': ['get', 'color'],
-        'circle-stroke-width': 3,
+        'circle-stroke-width': ['*', ['get', 'scale'], 3],
         'circle-stroke-color': strokeColor,
       },
     },
@@ -42,7 +45,7 @@ function createMarkerLayers(
       filter: ['all', ['==', ['get', 'isTop'], isTop], ['!=', ['get', 'image'], '']],
       layout: {
         'icon-image': ['get', 'image'],
-        'icon-size': ICON_SIZE / MAP_ICON_SIZE_PX,
+        'icon-size': ['*', ['get', 'scale'], ICON_SIZE / MAP_ICON_SIZE_PX],
         'icon-allow-overlap': true,
         'icon-padding': 10,
       },
@@ -67,6 +70,7 @@ export function createMarkerOverlay(
           markerId: marker.id,
           color: colors[marker.tone],
           radius: marker.icon ? MARKER_RADIUS : DOT_RADIUS,
+          scale: marker.isSmall ? SMALL_MARKER_SCALE : 1,
           image: marker.icon ? `${marker.icon}-${scheme}` : '',
           hasHalo: marker.hasHalo ?? false,
           isTop: index === markers.length - 1,

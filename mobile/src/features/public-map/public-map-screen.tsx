@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useProvince } from '../../queries/province-queries';
+import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
 import { IconButton } from '../../ui/icon-button';
 import { Column } from '../../ui/layout';
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../../ui/tokens';
+import { useBackPress } from '../../ui/use-back-press';
 import { useIsLargeText } from '../../ui/use-is-large-text';
 import { usePosition } from '../location/use-position';
 import { MAP_PANEL_OVERLAP, MapPanel } from '../map/map-panel';
@@ -51,10 +53,12 @@ export function PublicMapScreen(): ReactNode {
   const { content, queries } = useMapContent(filter);
   const selection = selectContent(content, selectedIds);
   const summary = selection ?? (filter === 'all' ? { ...content, hospitals: [] } : content);
+  const clearSelection = (): void => setSelectedIds([]);
+  useBackPress(selection ? clearSelection : undefined);
 
   function changeFilter(newFilter: MapFilter): void {
     setFilter(newFilter);
-    setSelectedIds([]);
+    clearSelection();
   }
 
   return (
@@ -64,13 +68,14 @@ export function PublicMapScreen(): ReactNode {
           content={content}
           position={fix}
           camera={camera}
+          selectedIds={selectedIds}
           onSelect={setSelectedIds}
           onUserMove={holdCamera}
         />
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
-          style={[styles.filters, { top: insets.top + 8 }]}
+          style={[styles.filters, { top: insets.top }]}
           contentContainerStyle={styles.filterContent}
         >
           {MAP_FILTERS.map((name) => (
@@ -79,6 +84,7 @@ export function PublicMapScreen(): ReactNode {
               label={t(`publicMap.filter.${name}`)}
               isSelected={name === filter}
               onPress={() => changeFilter(name)}
+              isFloating
             />
           ))}
         </ScrollView>
@@ -100,6 +106,14 @@ export function PublicMapScreen(): ReactNode {
             position={fix}
             onFocus={(point) => focusBounds(getBoundsAround([point], ITEM_MARGIN_DEG))}
           />
+          {selection && (
+            <Button
+              label={t('publicMap.showAll')}
+              variant="link"
+              size="small"
+              onPress={clearSelection}
+            />
+          )}
         </ScrollView>
       </MapPanel>
     </Column>
@@ -108,7 +122,7 @@ export function PublicMapScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   filters: { position: 'absolute', left: 0, right: 0 },
-  filterContent: { gap: 6, paddingHorizontal: SCREEN_MARGIN },
+  filterContent: { gap: 6, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
   recenter: { position: 'absolute', right: SCREEN_MARGIN, bottom: MAP_PANEL_OVERLAP + 20 },
   summary: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
 });

@@ -13,11 +13,13 @@ import { ProvinceMap } from '../map/province-map';
 import { createClusterOverlays } from './cluster-overlays';
 import { clusterIncidents } from './incident-clusters';
 import type { MapContent } from './map-content';
+import { createSelectionOverlay } from './selection-overlay';
 
 interface PublicMapProps {
   content: MapContent;
   position: Coordinates | null;
   camera: MapCamera | undefined;
+  selectedIds: string[];
   /** `ids` is empty after a tap on the base map. */
   onSelect: (ids: string[]) => void;
   onUserMove: () => void;
@@ -27,6 +29,7 @@ export function PublicMap({
   content,
   position,
   camera,
+  selectedIds,
   onSelect,
   onUserMove,
 }: PublicMapProps): ReactNode {
@@ -44,7 +47,11 @@ export function PublicMap({
     lng,
     tone: 'success',
     icon: 'hospital',
+    isSmall: !selectedIds.includes(id),
   }));
+  const selectedPoints = [...clusters, ...content.ownIncidents, ...content.hospitals].filter(
+    ({ id }) => selectedIds.includes(id),
+  );
 
   function listFeatureIds({ properties }: Feature): string[] {
     const id = properties?.markerId ?? properties?.alertId;
@@ -72,6 +79,7 @@ export function PublicMap({
           clusters.filter(({ incidents }) => incidents.length > 1),
           theme,
         ),
+        createSelectionOverlay(selectedPoints, theme),
       ]}
       markers={[
         // The halo marks a position as approximate.

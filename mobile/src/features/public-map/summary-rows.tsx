@@ -4,10 +4,11 @@ import type { PublicIncident } from '@dispatch/common/api/public-map';
 import { type Coordinates, getDistanceM } from '@dispatch/common/domain/coordinates';
 import { router } from 'expo-router';
 import Hospital from 'lucide-react-native/icons/hospital';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDistance } from '../../i18n/format';
-import { IconTile } from '../../ui/icon';
+import { Icon, IconTile } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { useAlertTimeFormat } from '../alerts/use-alert-time-format';
@@ -26,6 +27,11 @@ export function OwnIncidentRow({ incident }: { incident: Incident }): ReactNode 
   );
 }
 
+/** Replaces the chevron of a row that moves the map and opens no screen. */
+function ShowOnMapIcon(): ReactNode {
+  return <Icon icon={MapPin} color="textSecondary" size={20} />;
+}
+
 interface PublicIncidentRowProps {
   incident: PublicIncident;
   onPress: () => void;
@@ -39,6 +45,7 @@ export function PublicIncidentRow({ incident, onPress }: PublicIncidentRowProps)
       leading={<IconTile {...INCIDENT_APPEARANCES[incident.type]} />}
       title={t(`incident.type.${incident.type}`)}
       subtitle={useLocationName(incident)}
+      trailing={<ShowOnMapIcon />}
       onPress={onPress}
     >
       <Text variant="secondary">
@@ -62,6 +69,7 @@ export function HospitalRow({ hospital, position, onPress }: HospitalRowProps): 
       leading={<IconTile icon={Hospital} tone="success" />}
       title={hospital.name}
       subtitle={`${hospital.villageName}, ${hospital.municipality}`}
+      trailing={<ShowOnMapIcon />}
       onPress={onPress}
     >
       {distance && <Text variant="secondary">{t('publicMap.distance', { distance })}</Text>}
