@@ -27,7 +27,7 @@ export function AlertDetail({ alert, note, hasEnded, position }: AlertDetailProp
     <>
       <Card style={{ gap: 12 }}>
         <SeverityRow alert={alert} note={note} hasEnded={hasEnded} />
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="heading">
           {alert.title}
         </Text>
         <Text selectable>{alert.body}</Text>

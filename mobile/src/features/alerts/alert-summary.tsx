@@ -39,6 +39,7 @@ export function SeverityRow({ alert, note, hasEnded }: SeverityRowProps): ReactN
         icon={icon}
         tone={hasEnded ? 'neutral' : tone}
         label={t(`alerts.severity.${alert.severity}`)}
+        isFilled={alert.severity === 'critical' && !hasEnded}
       />
       {note ? (
         <Text variant="secondaryStrong" color={hasEnded ? 'textSecondary' : tone}>
