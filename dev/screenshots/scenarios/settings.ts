@@ -44,7 +44,7 @@ export const scenarios: Scenarios = {
     );
     await phone.tapButton('Sign out');
     await capture(phone, 'settings-sign-out-unsent');
-    await phone.tapButton('Delete and sign out');
+    await phone.tapButton('Discard and sign out');
     await phone.waitForText('Hotlines');
   },
 

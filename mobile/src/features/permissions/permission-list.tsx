@@ -2,6 +2,7 @@ import type { Role } from '@dispatch/common/api/users';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../ui/badge';
@@ -29,6 +30,7 @@ function PermissionRow({
   const { t } = useTranslation();
   const { state, requestPermission } = usePermission(name);
   const isGranted = state === 'granted';
+  const isMissing = hasButtons && state !== undefined && !isGranted;
   return (
     <Row gap={12} align="flex-start" style={{ padding: 16 }}>
       <IconTile icon={ICONS[name]} tone={isGranted ? 'success' : 'progress'} size={40} />
@@ -36,11 +38,14 @@ function PermissionRow({
         <Row gap={8} justify="space-between" isWrapping>
           <Text variant="label">{t(`permissions.${name}.title`)}</Text>
           {isGranted && <Badge label={t('permissions.granted')} tone="success" icon={Check} />}
+          {isMissing && (
+            <Badge label={t('permissions.missing')} tone="warning" icon={TriangleAlert} />
+          )}
         </Row>
         <Text variant="secondary">
           {t(`permissions.${name}.${role === 'citizen' ? role : 'staff'}`)}
         </Text>
-        {hasButtons && state && !isGranted && (
+        {isMissing && (
           <Button
             label={t(
               state === 'blocked' ? 'permissions.openSettings' : `permissions.${name}.allow`,

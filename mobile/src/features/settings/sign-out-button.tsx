@@ -4,18 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useServices, useUser } from '../../app-context';
 import { hasQueuedRequest } from '../../services/outbox/outbox-entries';
+import { hasDraftContent } from '../../services/report/report-draft';
 import { Banner } from '../../ui/banner';
 import { Button, type ButtonProps } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 
 function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { account, outbox, uploadQueue } = useServices();
+  const { account, outbox, reportDraft, uploadQueue } = useServices();
   const role = useUser()?.role ?? 'citizen';
   const entries = useStore(outbox.store, (state) => state.entries);
   const hasUnsentRequest = useStore(outbox.store, hasQueuedRequest);
   const uploadCount = useStore(uploadQueue.store, (state) => state.uploads.length);
-  const hasUnsentData = entries.length > 0 || uploadCount > 0;
+  const hasReportDraft = useStore(reportDraft.store, hasDraftContent);
+  const hasUnsentData = entries.length > 0 || uploadCount > 0 || hasReportDraft;
   return (
     <ConfirmSheet
       title={t('settings.signOut.title')}
