@@ -23,7 +23,7 @@ export function ScreenIntro({ icon, tone, title, message }: ScreenIntroProps): R
   const isShortScreen = useIsShortScreen();
   const TitleLayout = isShortScreen ? Row : Column;
   return (
-    <Column gap={8} style={{ paddingVertical: isShortScreen ? 0 : 8 }}>
+    <Column gap={8} style={{ paddingVertical: isShortScreen ? 4 : 8 }}>
       <TitleLayout gap={isShortScreen ? 12 : 16}>
         {!isLargeText && <IconTile icon={icon} tone={tone} size={isShortScreen ? 48 : 64} />}
         <Text role="heading" variant={isShortScreen ? 'heading' : 'title'}>

@@ -1,6 +1,6 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { FieldError } from './field-error';
 import { Column, Row } from './layout';
 import { Text } from './text';
@@ -49,8 +49,8 @@ export function TextField({
           },
         ]}
       >
-        <Row gap={8}>
-          {leading}
+        <Row>
+          {leading && <View style={styles.leading}>{leading}</View>}
           <TextInput
             {...props}
             aria-label={label}
@@ -110,17 +110,20 @@ export function FormTextField<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
-  frame: { paddingHorizontal: 16, borderWidth: 1.5, borderRadius: RADII.button },
+  frame: { borderWidth: 1.5, borderRadius: RADII.button },
+  leading: { marginLeft: 16, marginRight: -8 },
+  // The input holds the padding, so that a tap anywhere in the frame focuses it.
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: TARGET_SIZES.medium - 3,
-    padding: 0,
+    paddingHorizontal: 16,
+    paddingVertical: 0,
     fontFamily: FONTS.regular,
     fontSize: 17,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  counter: { paddingBottom: 8, fontSize: 12 },
+  counter: { paddingHorizontal: 16, paddingBottom: 8, fontSize: 12 },
   multiline: { minHeight: 96, paddingVertical: 12, textAlignVertical: 'top' },
 });
