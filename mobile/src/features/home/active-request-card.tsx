@@ -49,7 +49,8 @@ export function ActiveRequestCard(): ReactNode {
     return (
       <HomeCard
         isHighlighted
-        tone="warning"
+        // Not `warning`, which is the tone of a request that was sent and awaits a dispatcher.
+        tone="danger"
         icon={CloudOff}
         title={t('home.queued')}
         message={t('home.queuedHint')}
