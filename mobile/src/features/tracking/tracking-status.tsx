@@ -10,6 +10,7 @@ import { Column, Row } from '../../ui/layout';
 import { StepBar } from '../../ui/step-bar';
 import { Text } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { EtaTile } from '../incident/eta-tile';
 import { AssignedUnitRow } from './assigned-unit-row';
 import { getTrackingAppearance } from './tracking-appearance';
@@ -38,11 +39,19 @@ interface TrackingStatusProps {
   incident: TrackedProgress;
   nowMs: number;
   isPractice?: boolean;
+  /** Notices. They precede the unit, so that a small screen shows them without scrolling. */
+  children?: ReactNode;
 }
 
 /** The headline, ETA, steps and units. A screen reader hears each new headline. */
-export function TrackingStatus({ incident, nowMs, isPractice }: TrackingStatusProps): ReactNode {
+export function TrackingStatus({
+  incident,
+  nowMs,
+  isPractice,
+  children,
+}: TrackingStatusProps): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { progress, assignments } = incident;
   const assignment = findPrimaryAssignment(assignments);
   const stepIndex = STEP_INDEXES[progress];
@@ -71,12 +80,13 @@ export function TrackingStatus({ incident, nowMs, isPractice }: TrackingStatusPr
         {hasEta && assignment?.estimate ? (
           <EtaTile estimate={assignment.estimate} isStale={isPositionStale(assignment, nowMs)} />
         ) : (
-          <IconTile {...getTrackingAppearance(incident)} size={52} />
+          !isLargeText && <IconTile {...getTrackingAppearance(incident)} size={52} />
         )}
       </Row>
       {stepIndex !== undefined && (
         <StepBar labels={t('tracking.steps', { returnObjects: true })} currentIndex={stepIndex} />
       )}
+      {children}
       {assignment && (
         <>
           <Divider />

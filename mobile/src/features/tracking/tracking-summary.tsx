@@ -8,22 +8,15 @@ import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { useNowMs } from '../../ui/use-now';
 import { AddNoteButton } from './add-note-button';
-import { findCurrentMessage } from './current-message';
-import { hasRequestAtOtherScene } from './other-scene';
-import { CancellationNotice, DispatcherMessage, OtherSceneNotice } from './tracking-notices';
+import { TrackingNotices } from './tracking-notices';
 import { TrackingStatus } from './tracking-status';
-import { useCancellationState } from './use-cancellation-state';
 
 /** The part of the summary that changes with time, and so renders each second. */
 function LiveStatus({ incident }: { incident: IncidentDetail }): ReactNode {
-  const nowMs = useNowMs();
-  const cancellationState = useCancellationState(incident.id);
   return (
-    <>
-      <TrackingStatus incident={incident} nowMs={nowMs} />
-      {hasRequestAtOtherScene(incident) && <OtherSceneNotice />}
-      {cancellationState && <CancellationNotice state={cancellationState} />}
-    </>
+    <TrackingStatus incident={incident} nowMs={useNowMs()}>
+      <TrackingNotices incident={incident} />
+    </TrackingStatus>
   );
 }
 
@@ -37,13 +30,9 @@ export function TrackingSummary({ incident, onAddMedia }: TrackingSummaryProps):
   if (isClosedStatus(incident.status)) {
     return <TrackingStatus incident={incident} nowMs={Date.parse(incident.updatedAt)} />;
   }
-  const message = findCurrentMessage(incident.updates);
   return (
     <>
       <LiveStatus incident={incident} />
-      {message?.text ? (
-        <DispatcherMessage text={message.text} createdAt={message.createdAt} />
-      ) : null}
       <Row gap={8} isWrapping>
         <Button
           label={t('tracking.addPhoto')}
