@@ -7,7 +7,8 @@ const { server, openPhone } = await setUpAcceptanceTest();
 /** The camera's padding puts the phone's position this far below the map's center. */
 const POSITION_OFFSET_PX = 30;
 
-test('summarizes only the incidents of a tapped cluster', async () => {
+/** Opens a map of three incidents, and taps the cluster of two. */
+async function selectCluster() {
   const { townCenter, ruralVillage } = DEMO_LOCATIONS;
   for (const location of [townCenter, townCenter, ruralVillage])
     await submitSos(await server.createCitizen(), location);
@@ -19,6 +20,19 @@ test('summarizes only the incidents of a tapped cluster', async () => {
   const { width, height } = await map.boundingBox();
 
   await map.click({ position: { x: width / 2, y: height / 2 + POSITION_OFFSET_PX } });
+  return citizen;
+}
+
+test('summarizes only the incidents of a tapped cluster', async () => {
+  const citizen = await selectCluster();
 
   await expectText(citizen, '2 active incidents');
+});
+
+test('lists every incident again when the selection is cleared', async () => {
+  const citizen = await selectCluster();
+
+  await citizen.tapButton('Show the whole list');
+
+  await expectText(citizen, '3 active incidents');
 });

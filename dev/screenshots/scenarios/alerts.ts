@@ -3,6 +3,9 @@ import { failRequests, type Scenarios, stallRequests } from '../scenario';
 
 const ALERT_AND_MAP_REQUESTS = /\/(alerts|map\/incidents)$/;
 
+/** The camera's padding puts a focused marker this far below the map's center. */
+const FOCUS_OFFSET_PX = 30;
+
 const NEARBY_INCIDENTS = [
   { type: 'fire', latOffset: -0.004, lngOffset: 0.016 },
   { type: 'rescue', latOffset: 0.002, lngOffset: -0.026 },
@@ -49,6 +52,19 @@ export const scenarios: Scenarios = {
     await phone.page.getByRole('tab', { name: 'Map' }).click();
     await phone.tapButton('All');
     await capture(phone, 'map-offline');
+  },
+
+  async selection({ createAccount, submitIncident, openPhone, capture }) {
+    await submitIncident(await createAccount('citizen'), { type: 'fire' });
+    const phone = await openPhone({ account: await createAccount('citizen'), path: '/map' });
+    await phone.tapButton(/Fire/);
+    const map = phone.page.getByTestId('map');
+    await phone.page.waitForLoadState('networkidle');
+    await phone.page.locator('[data-map-state=idle]').waitFor();
+    const { width, height } = await map.evaluate((element) => element.getBoundingClientRect());
+    await map.click({ position: { x: width / 2, y: height / 2 + FOCUS_OFFSET_PX } });
+    await phone.waitForText('Show the whole list');
+    await capture(phone, 'map-selection');
   },
 
   async longText(context) {

@@ -18,10 +18,12 @@ export interface BadgeProps {
 export function Badge({ label, tone = 'neutral', icon, isFilled }: BadgeProps): ReactNode {
   const { colors, tints } = useTheme();
   const color = isFilled ? 'onFill' : tone;
+  // Inter's tabular figures also widen the hyphen, which Filipino and Cebuano use often.
+  const hasDigit = /\d/.test(label);
   return (
     <Row gap={4} style={[styles.badge, { backgroundColor: isFilled ? colors[tone] : tints[tone] }]}>
       {icon && <Icon icon={icon} color={color} size={14} />}
-      <Text variant="caption" color={color} isTabular style={styles.label}>
+      <Text variant="caption" color={color} isTabular={hasDigit} style={styles.label}>
         {label}
       </Text>
     </Row>

@@ -9,7 +9,8 @@ import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
 import { IconButton } from '../../ui/icon-button';
 import { Column } from '../../ui/layout';
-import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../../ui/tokens';
+import { MaxFontScaleContext } from '../../ui/text';
+import { BAR_MAX_FONT_SCALES, MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../../ui/tokens';
 import { useBackPress } from '../../ui/use-back-press';
 import { useIsLargeText } from '../../ui/use-is-large-text';
 import { usePosition } from '../location/use-position';
@@ -78,15 +79,17 @@ export function PublicMapScreen(): ReactNode {
           style={[styles.filters, { top: insets.top }]}
           contentContainerStyle={styles.filterContent}
         >
-          {MAP_FILTERS.map((name) => (
-            <Chip
-              key={name}
-              label={t(`publicMap.filter.${name}`)}
-              isSelected={name === filter}
-              onPress={() => changeFilter(name)}
-              isFloating
-            />
-          ))}
+          <MaxFontScaleContext value={BAR_MAX_FONT_SCALES.header}>
+            {MAP_FILTERS.map((name) => (
+              <Chip
+                key={name}
+                label={t(`publicMap.filter.${name}`)}
+                isSelected={name === filter}
+                onPress={() => changeFilter(name)}
+                isFloating
+              />
+            ))}
+          </MaxFontScaleContext>
         </ScrollView>
         <View style={styles.recenter}>
           <IconButton
