@@ -35,6 +35,7 @@ export function Chip({
         justify="center"
         style={[
           styles.chip,
+          trailingIcon && styles.withTrailingIcon,
           isFloating && styles.floating,
           {
             backgroundColor: isSelected ? colors.text : colors.surface,
@@ -55,5 +56,6 @@ export function Chip({
 const styles = StyleSheet.create({
   target: { justifyContent: 'center', maxWidth: '100%' },
   chip: { minHeight: 40, paddingHorizontal: 14, borderWidth: 1, borderRadius: RADII.pill },
+  withTrailingIcon: { paddingRight: 8 },
   floating: { boxShadow: FLOATING_SHADOW },
 });

@@ -15,10 +15,14 @@ export interface CountBadgeProps {
 export function CountBadge({ count, tone }: CountBadgeProps): ReactNode {
   const { colors } = useTheme();
   if (count === 0) return null;
+  const isCapped = count > MAX_SHOWN_COUNT;
   return (
-    <View aria-hidden style={[styles.badge, { backgroundColor: colors[tone] }]}>
+    <View
+      aria-hidden
+      style={[styles.badge, { right: isCapped ? -10 : -2, backgroundColor: colors[tone] }]}
+    >
       <Text variant="caption" color="onFill" align="center" isTabular maxFontSizeMultiplier={1.3}>
-        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+        {isCapped ? `${MAX_SHOWN_COUNT}+` : count}
       </Text>
     </View>
   );
@@ -28,7 +32,6 @@ const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
     top: -3,
-    right: -2,
     minWidth: 20,
     paddingHorizontal: 5,
     paddingVertical: 2,

@@ -31,6 +31,8 @@ function createMarkerLayers(
       source,
       type: 'circle',
       filter: ['==', ['get', 'isTop'], isTop],
+      // Without a sort key, the order of `markers` holds only within one tile.
+      layout: { 'circle-sort-key': ['get', 'index'] },
       paint: {
         'circle-radius': ['*', ['get', 'scale'], ['get', 'radius']],
         'circle-color': ['get', 'color'],
@@ -73,6 +75,7 @@ export function createMarkerOverlay(
           scale: marker.isSmall ? SMALL_MARKER_SCALE : 1,
           image: marker.icon ? `${marker.icon}-${scheme}` : '',
           hasHalo: marker.hasHalo ?? false,
+          index,
           isTop: index === markers.length - 1,
         },
       })),
