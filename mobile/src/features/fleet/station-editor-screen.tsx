@@ -7,16 +7,18 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStations } from '../../queries/unit-queries';
 import { createStation, deleteStation, updateStation } from '../../services/api/fleet-endpoints';
+import { UNITS_KEY } from '../../services/query-keys';
 import { Card } from '../../ui/card';
 import { createFormResolver } from '../../ui/form-resolver';
 import { SelectField } from '../../ui/select-field';
 import { Text } from '../../ui/text';
 import { FormTextField } from '../../ui/text-field';
+import { EditorScreen } from '../admin/editor-screen';
 import { PinPicker } from '../location/pin-picker';
 import { useLocationName } from '../location/use-location-name';
 import { getBounds } from '../map/map-bounds';
 import { ProvinceMap } from '../map/province-map';
-import { EditedItemLoader, EditorScreen } from './editor-screen';
+import { EditedItemLoader } from './edited-item-loader';
 
 function StationEditor({ station }: { station?: Station }): ReactNode {
   const { t } = useTranslation();
@@ -39,6 +41,7 @@ function StationEditor({ station }: { station?: Station }): ReactNode {
     <EditorScreen
       title={t(station ? 'fleet.editStation' : 'fleet.addStation')}
       form={form}
+      resourceKeys={[UNITS_KEY]}
       saveItem={(api, values) =>
         station ? updateStation(api, station.id, values) : createStation(api, values)
       }

@@ -10,9 +10,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useUnits } from '../../queries/unit-queries';
 import { createUnit, retireUnit, updateUnit } from '../../services/api/fleet-endpoints';
+import { UNITS_KEY } from '../../services/query-keys';
 import { createFormResolver } from '../../ui/form-resolver';
 import { FormTextField } from '../../ui/text-field';
-import { EditedItemLoader, EditorScreen } from './editor-screen';
+import { EditorScreen } from '../admin/editor-screen';
+import { EditedItemLoader } from './edited-item-loader';
 import { CrewField, KindField, StationField } from './unit-fields';
 
 const NEW_UNIT: UnitRequest = {
@@ -40,6 +42,7 @@ function UnitEditor({ unit }: { unit?: Unit }): ReactNode {
     <EditorScreen
       title={t(unit ? 'fleet.editUnit' : 'fleet.addUnit')}
       form={form}
+      resourceKeys={[UNITS_KEY]}
       saveItem={(api, values) =>
         unit ? updateUnit(api, unit.id, values) : createUnit(api, values)
       }

@@ -10,21 +10,15 @@ import { type ReactNode, useState } from 'react';
 import { type Control, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../app-context';
-import { useDirectoryMutation, useHotlineDirectory } from '../../queries/hotline-queries';
+import { useHotlineDirectory } from '../../queries/hotline-queries';
 import { deleteHotline, saveHotline } from '../../services/api/hotline-endpoints';
-import { navigateBack } from '../../ui/back-button';
-import { Button } from '../../ui/button';
+import { HOTLINES_KEY } from '../../services/query-keys';
 import { Chip } from '../../ui/chip';
-import { ConfirmSheet } from '../../ui/confirm-sheet';
-import { ErrorBanner } from '../../ui/error-banner';
 import { createFormResolver } from '../../ui/form-resolver';
 import { Column, Row } from '../../ui/layout';
-import { Screen } from '../../ui/screen';
-import { ScreenHeader } from '../../ui/screen-header';
 import { Text } from '../../ui/text';
 import { FormTextField } from '../../ui/text-field';
-import { showToast } from '../../ui/toast';
-import { useDiscardConfirmation } from '../../ui/use-discard-confirmation';
+import { EditorScreen } from '../admin/editor-screen';
 
 function CategoryField({ control }: { control: Control<HotlineRequest> }): ReactNode {
   const { t } = useTranslation();
@@ -62,36 +56,21 @@ export function HotlineFormScreen(): ReactNode {
     },
     resolver: createFormResolver(hotlineRequestSchema),
   });
-  const { discardSheet, allowNavigation } = useDiscardConfirmation(form.formState.isDirty);
-  const saveMutation = useDirectoryMutation(saveHotline);
-  const deletion = useDirectoryMutation(deleteHotline);
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-
-  function closeForm(message: string): void {
-    showToast('success', message);
-    setIsConfirmingDeletion(false);
-    allowNavigation();
-    navigateBack();
-  }
-  const submitForm = form.handleSubmit((request) =>
-    saveMutation.mutate(
-      { ...request, id },
-      { onSuccess: () => closeForm(t('hotlines.editor.saved')) },
-    ),
-  );
-
   return (
-    <Screen
-      header={<ScreenHeader title={t(hotline ? 'hotlines.editor.edit' : 'hotlines.editor.add')} />}
-      footer={
-        <>
-          <ErrorBanner error={saveMutation.error} />
-          <Button
-            label={t('common.save')}
-            onPress={submitForm}
-            isLoading={saveMutation.isPending}
-          />
-        </>
+    <EditorScreen
+      title={t(hotline ? 'hotlines.editor.edit' : 'hotlines.editor.add')}
+      form={form}
+      resourceKeys={[HOTLINES_KEY]}
+      savedMessage={t('hotlines.editor.saved')}
+      saveItem={(api, request) => saveHotline(api, { ...request, id })}
+      removal={
+        hotline && {
+          label: t('hotlines.editor.delete'),
+          title: t('hotlines.editor.deleteTitle', { label: hotline.label }),
+          message: t('hotlines.editor.deleteMessage'),
+          removedMessage: t('hotlines.editor.deleted'),
+          removeItem: (api) => deleteHotline(api, id),
+        }
       }
     >
       <FormTextField
@@ -112,27 +91,6 @@ export function HotlineFormScreen(): ReactNode {
         keyboardType="phone-pad"
       />
       <CategoryField control={form.control} />
-      {hotline && (
-        <Button
-          label={t('hotlines.editor.delete')}
-          variant="dangerOutline"
-          onPress={() => setIsConfirmingDeletion(true)}
-        />
-      )}
-      {hotline && isConfirmingDeletion && (
-        <ConfirmSheet
-          title={t('hotlines.editor.deleteTitle', { label: hotline.label })}
-          message={t('hotlines.editor.deleteMessage')}
-          confirmLabel={t('hotlines.editor.delete')}
-          onConfirm={() =>
-            deletion.mutate(id, { onSuccess: () => closeForm(t('hotlines.editor.deleted')) })
-          }
-          onClose={() => setIsConfirmingDeletion(false)}
-          isLoading={deletion.isPending}
-          error={deletion.error}
-        />
-      )}
-      {discardSheet}
-    </Screen>
+    </EditorScreen>
   );
 }

@@ -3,19 +3,16 @@ import { formatPhoneNumber } from '@dispatch/common/domain/phone-number';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDirectoryMutation, useHotlineDirectory } from '../../queries/hotline-queries';
+import { useHotlineDirectory } from '../../queries/hotline-queries';
 import { saveOfficeNumbers } from '../../services/api/hotline-endpoints';
-import { navigateBack } from '../../ui/back-button';
-import { Button } from '../../ui/button';
-import { ErrorBanner } from '../../ui/error-banner';
+import { HOTLINES_KEY } from '../../services/query-keys';
 import { createFormResolver } from '../../ui/form-resolver';
 import { QueryFallback } from '../../ui/query-state';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { ListSkeleton } from '../../ui/skeleton';
 import { FormTextField } from '../../ui/text-field';
-import { showToast } from '../../ui/toast';
-import { useDiscardConfirmation } from '../../ui/use-discard-confirmation';
+import { EditorScreen } from '../admin/editor-screen';
 
 function OfficeNumbersForm({ numbers }: { numbers: OfficeNumbers }): ReactNode {
   const { t } = useTranslation();
@@ -26,31 +23,13 @@ function OfficeNumbersForm({ numbers }: { numbers: OfficeNumbers }): ReactNode {
     },
     resolver: createFormResolver(officeNumbersSchema),
   });
-  const { discardSheet, allowNavigation } = useDiscardConfirmation(form.formState.isDirty);
-  const saveMutation = useDirectoryMutation(saveOfficeNumbers);
-
-  function closeForm(): void {
-    showToast('success', t('hotlines.office.saved'));
-    allowNavigation();
-    navigateBack();
-  }
-  const submitForm = form.handleSubmit((request) =>
-    saveMutation.mutate(request, { onSuccess: closeForm }),
-  );
-
   return (
-    <Screen
-      header={<ScreenHeader title={t('hotlines.office.title')} />}
-      footer={
-        <>
-          <ErrorBanner error={saveMutation.error} />
-          <Button
-            label={t('common.save')}
-            onPress={submitForm}
-            isLoading={saveMutation.isPending}
-          />
-        </>
-      }
+    <EditorScreen
+      title={t('hotlines.office.title')}
+      form={form}
+      resourceKeys={[HOTLINES_KEY]}
+      savedMessage={t('hotlines.office.saved')}
+      saveItem={saveOfficeNumbers}
     >
       <FormTextField
         control={form.control}
@@ -68,8 +47,7 @@ function OfficeNumbersForm({ numbers }: { numbers: OfficeNumbers }): ReactNode {
         invalidMessage={t('signIn.phoneInvalid')}
         keyboardType="phone-pad"
       />
-      {discardSheet}
-    </Screen>
+    </EditorScreen>
   );
 }
 

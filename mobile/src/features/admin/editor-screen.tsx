@@ -1,62 +1,30 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useFleetMutation } from '../../queries/unit-queries';
+import { useInvalidatingMutation } from '../../queries/use-invalidating-mutation';
 import type { ApiClient } from '../../services/api/api-client';
 import { navigateBack } from '../../ui/back-button';
 import { Button } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { ErrorBanner } from '../../ui/error-banner';
-import { MessageState } from '../../ui/message-state';
-import { QueryFallback } from '../../ui/query-state';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
+import { showToast } from '../../ui/toast';
 import { useDiscardConfirmation } from '../../ui/use-discard-confirmation';
-
-interface EditedItemLoaderProps<Item> {
-  query: UseQueryResult<Item[]>;
-  /** Gets no item when the route's id is `new`. */
-  renderEditor: (item?: Item) => ReactNode;
-}
-
-/** Finds the item that the route's id names. It keeps the item after a removal drops it from `query`. */
-export function EditedItemLoader<Item extends { id: string }>({
-  query,
-  renderEditor,
-}: EditedItemLoaderProps<Item>): ReactNode {
-  const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const listedItem = query.data?.find((item) => item.id === id);
-  const [item, setItem] = useState(listedItem);
-  if (listedItem && listedItem !== item) setItem(listedItem);
-  if (item || id === 'new') return renderEditor(item);
-  return (
-    <Screen header={<ScreenHeader />}>
-      {query.isSuccess && !query.isFetching ? (
-        <MessageState
-          icon={SearchX}
-          title={t('common.errorTitle')}
-          message={t('errors.not_found')}
-        />
-      ) : (
-        <QueryFallback query={query} />
-      )}
-    </Screen>
-  );
-}
 
 interface EditorScreenProps<Values extends FieldValues> {
   title: string;
   form: UseFormReturn<Values>;
+  /** The queries that a save or a removal changes. */
+  resourceKeys: string[];
+  savedMessage?: string;
   saveItem: (api: ApiClient, values: Values) => Promise<unknown>;
   /** Omitted for a new item. */
   removal?: {
     label: string;
     title: string;
     message: string;
+    removedMessage?: string;
     removeItem: (api: ApiClient) => Promise<unknown>;
   };
   children: ReactNode;
@@ -65,6 +33,8 @@ interface EditorScreenProps<Values extends FieldValues> {
 export function EditorScreen<Values extends FieldValues>({
   title,
   form,
+  resourceKeys,
+  savedMessage,
   saveItem,
   removal,
   children,
@@ -72,10 +42,13 @@ export function EditorScreen<Values extends FieldValues>({
   const { t } = useTranslation();
   const { discardSheet, allowNavigation } = useDiscardConfirmation(form.formState.isDirty);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
-  const saveMutation = useFleetMutation(saveItem);
-  const removeMutation = useFleetMutation(async (api) => removal?.removeItem(api));
+  const saveMutation = useInvalidatingMutation(resourceKeys, saveItem);
+  const removeMutation = useInvalidatingMutation(resourceKeys, async (api) =>
+    removal?.removeItem(api),
+  );
 
-  function closeScreen(): void {
+  function closeScreen(toastMessage: string | undefined): void {
+    if (toastMessage) showToast('success', toastMessage);
     setIsConfirmingRemoval(false);
     allowNavigation();
     navigateBack();
@@ -91,7 +64,7 @@ export function EditorScreen<Values extends FieldValues>({
             label={t('common.save')}
             isLoading={saveMutation.isPending}
             onPress={form.handleSubmit((values) =>
-              saveMutation.mutate(values, { onSuccess: closeScreen }),
+              saveMutation.mutate(values, { onSuccess: () => closeScreen(savedMessage) }),
             )}
           />
         </>
@@ -110,7 +83,11 @@ export function EditorScreen<Values extends FieldValues>({
           title={removal.title}
           message={removal.message}
           confirmLabel={removal.label}
-          onConfirm={() => removeMutation.mutate(undefined, { onSuccess: closeScreen })}
+          onConfirm={() =>
+            removeMutation.mutate(undefined, {
+              onSuccess: () => closeScreen(removal.removedMessage),
+            })
+          }
           onClose={() => setIsConfirmingRemoval(false)}
           isLoading={removeMutation.isPending}
           error={removeMutation.error}
