@@ -8,6 +8,7 @@ import { useTheme } from '../../ui/use-theme';
 interface BarRowProps {
   label: string;
   valueLabel: string;
+  detail?: string;
   /** The bar's length, from 0 to 1. */
   fraction: number;
   tone: Tone;
@@ -18,6 +19,7 @@ interface BarRowProps {
 export function BarRow({
   label,
   valueLabel,
+  detail,
   fraction,
   tone,
   referenceFraction,
@@ -31,6 +33,7 @@ export function BarRow({
         </Text>
         <Text variant="secondaryStrong" align="right" isTabular>
           {valueLabel}
+          {detail ? <Text variant="secondary"> · {detail}</Text> : null}
         </Text>
       </Row>
       <View style={[styles.bar, { backgroundColor: tints.neutral }]}>

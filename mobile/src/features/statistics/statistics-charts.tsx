@@ -21,6 +21,7 @@ interface CountChartProps {
 }
 
 function CountChart({ title, groups }: CountChartProps): ReactNode {
+  const totalCount = groups.reduce((sum, group) => sum + group.count, 0);
   const maxCount = Math.max(...groups.map((group) => group.count));
   return (
     <Section title={title}>
@@ -30,6 +31,7 @@ function CountChart({ title, groups }: CountChartProps): ReactNode {
             key={label}
             label={label}
             valueLabel={String(count)}
+            detail={`${Math.round((100 * count) / totalCount)}%`}
             fraction={count / maxCount}
             tone={tone}
           />

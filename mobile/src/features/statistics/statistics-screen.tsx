@@ -18,6 +18,7 @@ import { QueryFallback, StaleDataBanner } from '../../ui/query-state';
 import { Screen } from '../../ui/screen';
 import { LargeHeader } from '../../ui/screen-header';
 import { showToast } from '../../ui/toast';
+import { RADII } from '../../ui/tokens';
 import { PeriodSheet } from './period-sheet';
 import { StatisticsCharts } from './statistics-charts';
 import { StatisticsSkeleton } from './statistics-skeleton';
@@ -48,6 +49,7 @@ export function StatisticsScreen(): ReactNode {
       icon={Share}
       variant="outline"
       size="small"
+      style={{ borderRadius: RADII.pill }}
       isLoading={csvExport.isPending}
       onPress={() =>
         csvExport.mutate(undefined, {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { parseLocalTime, formatMonth, formatDay } from '../../i18n/format';
 import { Card } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Text, type TextProps } from '../../ui/text';
 import { useIsTablet } from '../../ui/use-is-tablet';
 import { useTheme } from '../../ui/use-theme';
 
@@ -13,18 +13,41 @@ const CHART_HEIGHT = 88;
 /** With more bars than this, a count is wider than its bar. */
 const MAX_LABELED_BAR_COUNTS = { phone: 8, tablet: 31 };
 
+function BarLabel(props: TextProps): ReactNode {
+  return (
+    <Text
+      {...props}
+      variant="caption"
+      align="center"
+      allowFontScaling={false}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+    />
+  );
+}
+
 export function TrendChart({ statistics }: { statistics: Statistics }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isTablet = useIsTablet();
   const { trend, trendUnit, incidentCount, linkedReportCount } = statistics;
-  const hasCountLabels = trend.length <= MAX_LABELED_BAR_COUNTS[isTablet ? 'tablet' : 'phone'];
+  const hasBarLabels = trend.length <= MAX_LABELED_BAR_COUNTS[isTablet ? 'tablet' : 'phone'];
   const peak = trend.reduce((highest, bucket) => (bucket.count > highest.count ? bucket : highest));
 
   function formatBucket({ key } = peak): string {
     const time = parseLocalTime(key);
     if (trendUnit === 'hour') return time.toFormat('h a');
     return trendUnit === 'day' ? formatDay(t, time) : formatMonth(t, time);
+  }
+
+  function formatTick(key: string): string | undefined {
+    const time = parseLocalTime(key);
+    if (trendUnit === 'hour') return time.toFormat('h');
+    if (trendUnit === 'month') return formatMonth(t, time).slice(0, 3);
+    const weekdays = t('statistics.weekdays', { returnObjects: true });
+    return trend.length <= weekdays.length
+      ? weekdays[time.weekday % weekdays.length]
+      : String(time.day);
   }
 
   return (
@@ -43,21 +66,10 @@ export function TrendChart({ statistics }: { statistics: Statistics }): ReactNod
         )}
       </Column>
       <Column aria-hidden gap={6}>
-        <Row gap={hasCountLabels ? 6 : 2} align="flex-end">
+        <Row gap={hasBarLabels ? 6 : 2} align="flex-end">
           {trend.map(({ key, count }) => (
-            <Column key={key} flex={1} gap={2}>
-              {hasCountLabels && count > 0 && (
-                <Text
-                  variant="caption"
-                  color="textSecondary"
-                  align="center"
-                  allowFontScaling={false}
-                  numberOfLines={1}
-                  adjustsFontSizeToFit
-                >
-                  {count}
-                </Text>
-              )}
+            <Column key={key} flex={1} gap={4}>
+              {hasBarLabels && count > 0 && <BarLabel color="text">{count}</BarLabel>}
               <View
                 style={[
                   styles.bar,
@@ -67,17 +79,20 @@ export function TrendChart({ statistics }: { statistics: Statistics }): ReactNod
                   },
                 ]}
               />
+              {hasBarLabels && <BarLabel color="textSecondary">{formatTick(key)}</BarLabel>}
             </Column>
           ))}
         </Row>
-        <Row gap={12} justify="space-between">
-          <Text variant="caption" color="textSecondary">
-            {formatBucket(trend[0])}
-          </Text>
-          <Text variant="caption" color="textSecondary" align="right">
-            {formatBucket(trend.at(-1))}
-          </Text>
-        </Row>
+        {(!hasBarLabels || trendUnit === 'hour') && (
+          <Row gap={12} justify="space-between">
+            <Text variant="caption" color="textSecondary">
+              {formatBucket(trend[0])}
+            </Text>
+            <Text variant="caption" color="textSecondary" align="right">
+              {formatBucket(trend.at(-1))}
+            </Text>
+          </Row>
+        )}
       </Column>
     </Card>
   );
@@ -85,5 +100,5 @@ export function TrendChart({ statistics }: { statistics: Statistics }): ReactNod
 
 const styles = StyleSheet.create({
   card: { gap: 16 },
-  bar: { minHeight: 3, borderRadius: 4 },
+  bar: { alignSelf: 'center', width: '100%', maxWidth: 64, minHeight: 3, borderRadius: 4 },
 });
