@@ -29,7 +29,7 @@ export const scenarios: Scenarios = {
     await phone.waitForText('No road there');
     await capture(phone, 'road-closures-no-road');
 
-    await phone.tapButton(/^Search/);
+    await phone.tapButton('Find a place');
     await phone.page.getByRole('dialog').locator('input').fill('San Roque');
     await phone.tapButton(/^San Roque/);
     await capture(phone, 'road-closures-searched');

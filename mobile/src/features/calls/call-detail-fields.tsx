@@ -7,12 +7,11 @@ import { REPORT_TYPES } from '@dispatch/common/domain/incident-type';
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { CardList } from '../../ui/card';
 import { ChoiceTiles } from '../../ui/choice-tiles';
 import { Column, Row } from '../../ui/layout';
-import { SwitchRow } from '../../ui/switch-row';
 import { FormTextField } from '../../ui/text-field';
 import { useIsLargeText } from '../../ui/use-is-large-text';
+import { useIsTablet } from '../../ui/use-is-tablet';
 import { INCIDENT_APPEARANCES } from '../incident/incident-appearance';
 import type { CallFormValues } from './use-call-form';
 
@@ -40,10 +39,10 @@ function TypeTiles({ control }: ControlProps): ReactNode {
 
 export function CallDetailFields({ control }: ControlProps): ReactNode {
   const { t } = useTranslation();
+  const isTablet = useIsTablet();
   const isLargeText = useIsLargeText();
-  const { field: urgentField } = useController({ control, name: 'isUrgent' });
   return (
-    <>
+    <Column gap={12}>
       <TypeTiles control={control} />
       <Row gap={8} align="flex-start" isWrapping={isLargeText}>
         <Column flex={2} style={isLargeText && { minWidth: '100%' }}>
@@ -80,15 +79,8 @@ export function CallDetailFields({ control }: ControlProps): ReactNode {
         label={t('calls.description')}
         invalidMessage={t('dispatch.textTooLong', { max: MAX_DESCRIPTION_LENGTH })}
         multiline
+        style={isTablet && { minHeight: 270 }}
       />
-      <CardList>
-        <SwitchRow
-          title={t('queue.flag.urgent')}
-          subtitle={t('calls.urgentHint')}
-          value={urgentField.value ?? false}
-          onChange={urgentField.onChange}
-        />
-      </CardList>
-    </>
+    </Column>
   );
 }

@@ -15,12 +15,16 @@ import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
+import { Touchable } from '../../ui/touchable';
+import { useIsTablet } from '../../ui/use-is-tablet';
 import { createIncidentMarker } from '../incident/incident-appearance';
 import { useLocationName } from '../location/use-location-name';
 import { getBounds } from '../map/map-bounds';
 import { ProvinceMap } from '../map/province-map';
 import { LocationResults } from './location-results';
 import { StaffPinPicker } from './staff-pin-picker';
+
+const MAP_HEIGHTS = { phone: 120, tablet: 380 };
 
 interface LocationCardProps {
   location: CallLocation;
@@ -34,7 +38,7 @@ function LocationCard({ location, type, onClear }: LocationCardProps): ReactNode
   const isCentroid = location.locationSource === 'village_centroid';
   return (
     <Card isPadded={false}>
-      <View style={styles.map}>
+      <View style={{ height: MAP_HEIGHTS[useIsTablet() ? 'tablet' : 'phone'] }}>
         <ProvinceMap
           bounds={getBounds([location])}
           markers={[createIncidentMarker({ ...location, id: 'call', type })]}
@@ -77,6 +81,7 @@ export function CallLocationField({
   inputRef,
 }: CallLocationFieldProps): ReactNode {
   const { t } = useTranslation();
+  const isTablet = useIsTablet();
   const [isPicking, setIsPicking] = useState(false);
   return (
     <Column gap={8}>
@@ -109,6 +114,13 @@ export function CallLocationField({
             autoFocus
           />
           <LocationResults text={text} onSelect={onChangeLocation} />
+          {isTablet && text === '' && (
+            <Touchable aria-label={t('calls.setPin')} onPress={() => setIsPicking(true)}>
+              <Card isPadded={false} style={{ height: MAP_HEIGHTS.tablet }}>
+                <ProvinceMap isInteractive={false} />
+              </Card>
+            </Touchable>
+          )}
         </>
       )}
       {isPicking && (
@@ -125,5 +137,4 @@ export function CallLocationField({
 const styles = StyleSheet.create({
   header: { marginVertical: -8 },
   pinButton: { paddingHorizontal: 4 },
-  map: { height: 120 },
 });

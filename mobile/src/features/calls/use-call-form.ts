@@ -37,6 +37,7 @@ export function useCallForm(): CallForm {
   const { t } = useTranslation();
   const { data: villages = [] } = useVillages();
   const [locationText, setLocationText] = useState('');
+  const [landmarkText, setLandmarkText] = useState('');
   const form = useForm<CallFormValues>({
     defaultValues: {
       location: null,
@@ -51,12 +52,18 @@ export function useCallForm(): CallForm {
     resolver: createFormResolver(callFormSchema),
   });
 
+  /** The incident stores only coordinates, so the description names the landmark for the crew. */
+  function replaceLandmark(landmark: string | undefined): void {
+    const text = landmark ? t('calls.nearLandmark', { landmark }) : '';
+    const typedText = (form.getValues('description') ?? '').replace(landmarkText, '').trimStart();
+    form.setValue('description', `${text} ${typedText}`.trimStart());
+    setLandmarkText(text);
+  }
+
   function changeLocation(location: CallLocation | null, landmark?: string): void {
     form.setValue('location', location, { shouldDirty: true });
     form.clearErrors('location');
-    // The incident stores only coordinates, and the crew looks for the landmark.
-    if (landmark && !form.getValues('description'))
-      form.setValue('description', `${t('calls.nearLandmark', { landmark })} `);
+    if (landmark || !location) replaceLandmark(landmark);
   }
 
   function findMessageLocation({ coordinates, villageName }: SosMessage): CallLocation | null {

@@ -14,8 +14,8 @@ import { Column, Row } from '../../ui/layout';
 import { StaleDataBanner } from '../../ui/query-state';
 import { Text } from '../../ui/text';
 import { useBackPress } from '../../ui/use-back-press';
+import { PlaceSearchSheet } from '../calls/place-search-sheet';
 import { MapSheetLayout } from '../map/map-sheet-layout';
-import { VillagePicker } from '../villages/village-picker';
 import { ClosureList } from './closure-list';
 import { ClosuresMap } from './closures-map';
 import { ClosuresOverview } from './closures-overview';
@@ -94,7 +94,7 @@ export function RoadClosuresScreen(): ReactNode {
             <BackButton isFloating />
             <IconButton
               icon={Search}
-              accessibilityLabel={t('location.searchVillage')}
+              accessibilityLabel={t('calls.findPlace')}
               onPress={() => setIsSearching(true)}
               isFloating
             />
@@ -110,7 +110,7 @@ export function RoadClosuresScreen(): ReactNode {
         {closures.length > 0 && <ClosureList closures={closures} onSelect={selectClosure} />}
       </MapSheetLayout>
       {isSearching && (
-        <VillagePicker onSelect={showSearchResult} onClose={() => setIsSearching(false)} />
+        <PlaceSearchSheet onSelect={showSearchResult} onClose={() => setIsSearching(false)} />
       )}
     </>
   );

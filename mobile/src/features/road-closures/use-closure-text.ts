@@ -7,18 +7,16 @@ import { useDateFormat } from '../../i18n/use-date-format';
 interface ClosureText {
   formatRoadName(section: LocatedRoadSection): string;
   formatLocation(section: LocatedRoadSection): string;
-  /** Closed until 6:00 PM, 8 January */
   formatClosedUntil(timestamp: string): string;
 }
 
 export function useClosureText(): ClosureText {
   const { t } = useTranslation();
-  const { formatTime, formatDate } = useDateFormat();
+  const { formatDateTime } = useDateFormat();
   return {
     formatRoadName: (section) => section.roadName ?? t('roadClosures.unnamedRoad'),
     formatLocation: (section) =>
       section.village ? formatVillageName(section.village) : formatCoordinates(section),
-    formatClosedUntil: (timestamp) =>
-      t('roadClosures.closedUntil', { time: formatTime(timestamp), date: formatDate(timestamp) }),
+    formatClosedUntil: (timestamp) => t('alerts.until', { time: formatDateTime(timestamp) }),
   };
 }
