@@ -11,7 +11,7 @@ const POLYGON_TAP_POSITIONS = [
   { x: 130, y: 350 },
 ];
 
-function tapMap({ page }: BrowserPhone, position?: { x: number; y: number }): Promise<void> {
+function tapMap({ page }: BrowserPhone, position: { x: number; y: number }): Promise<void> {
   return page.getByTestId('map').last().click({ position });
 }
 
@@ -33,7 +33,9 @@ export const scenarios: Scenarios = {
 
     await phone.tapButton('Draw on map');
     await capture(phone, 'area-picker-empty');
-    await tapMap(phone);
+    await phone.tapButton('Search a barangay');
+    await phone.page.getByRole('dialog').locator('input').fill('San Roque');
+    await phone.tapButton(/^San Roque/);
     await phone.tapButton('Make the circle larger');
     await phone.waitForText(/^Reaches/);
     await capture(phone, 'area-picker-circle');

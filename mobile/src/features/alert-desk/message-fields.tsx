@@ -7,11 +7,12 @@ import {
 import type { ReactNode } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ChoiceTiles } from '../../ui/choice-tiles';
 import { Column } from '../../ui/layout';
-import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
 import { FormTextField } from '../../ui/text-field';
 import { useIsTablet } from '../../ui/use-is-tablet';
+import { SEVERITY_APPEARANCES } from '../alerts/alert-appearance';
 
 export function MessageFields({ form }: { form: UseFormReturn<AlertRequest> }): ReactNode {
   const { t } = useTranslation();
@@ -22,13 +23,15 @@ export function MessageFields({ form }: { form: UseFormReturn<AlertRequest> }): 
     <Column gap={12}>
       <Column gap={8}>
         <Text variant="secondaryStrong">{t('alertDesk.severityLabel')}</Text>
-        <SegmentedControl
+        <ChoiceTiles
+          accessibilityLabel={t('alertDesk.severityLabel')}
           options={ALERT_SEVERITIES.map((value) => ({
+            ...SEVERITY_APPEARANCES[value],
             value,
             label: t(`alerts.severity.${value}`),
           }))}
           value={severityField.value}
-          onChange={severityField.onChange}
+          onSelect={severityField.onChange}
         />
       </Column>
       <FormTextField
