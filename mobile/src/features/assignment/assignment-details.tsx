@@ -1,12 +1,12 @@
 import { formatCoordinates } from '@dispatch/common/domain/coordinates';
 import Hospital from 'lucide-react-native/icons/hospital';
-import MapPin from 'lucide-react-native/icons/map-pin';
+import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDateFormat } from '../../i18n/use-date-format';
 import { Button } from '../../ui/button';
 import { Card, CardList, Section } from '../../ui/card';
-import { IconTile } from '../../ui/icon';
+import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { AccountButtons } from '../duty/account-buttons';
@@ -20,6 +20,7 @@ import type { SheetName } from './assignment-view';
 import { IncidentBrief } from './incident-brief';
 import { LinkedPins } from './linked-pins';
 import type { ActiveAssignment } from './use-active-assignment';
+import { useNavigationApp } from './use-navigation-app';
 
 interface AssignmentDetailsProps extends ActiveAssignment {
   onOpenSheet: (name: SheetName) => void;
@@ -32,17 +33,28 @@ export function AssignmentDetails({
 }: AssignmentDetailsProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useDateFormat();
+  const openNavigationApp = useNavigationApp();
   const { status } = assignment;
+  const villageName = formatIncidentVillage(t, incident);
   return (
     <>
-      <Card>
-        <IncidentBrief incident={incident} />
-      </Card>
+      {incident.description !== null && (
+        <Card>
+          <IncidentBrief incident={incident} />
+        </Card>
+      )}
       <CardList>
         <ListRow
-          leading={<IconTile icon={MapPin} tone={incident.isLowAccuracy ? 'warning' : 'success'} />}
           title={formatLocationSource(t, incident)}
-          subtitle={formatIncidentVillage(t, incident)}
+          subtitle={villageName}
+          trailing={
+            <IconButton
+              icon={Navigation}
+              tone="progress"
+              accessibilityLabel={t('assignment.navigateTo', { name: villageName })}
+              onPress={() => openNavigationApp(incident)}
+            />
+          }
         >
           <Text variant="secondary" selectable>
             {formatCoordinates(incident)} · {formatTime(incident.locatedAt)}

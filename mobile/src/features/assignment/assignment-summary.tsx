@@ -10,6 +10,7 @@ import { Column, Row } from '../../ui/layout';
 import { StepBar } from '../../ui/step-bar';
 import { Text } from '../../ui/text';
 import { useIsShortScreen } from '../../ui/use-is-short-screen';
+import { CallDispatchButton } from '../hotlines/call-dispatch-button';
 import { useCallNumber } from '../hotlines/use-call-number';
 import { EtaTile } from '../incident/eta-tile';
 import { formatIncidentTitle, formatIncidentVillage } from '../incident/incident-text';
@@ -29,8 +30,8 @@ export function AssignmentSummary({
   const isShortScreen = useIsShortScreen();
   const { destination, status } = assignment;
   const isTransporting = status === 'transporting';
-  const target = isTransporting ? destination : incident;
-  const phone = incident.contactPhone ?? incident.reporter?.phone;
+  const target = status === 'en_route' ? incident : destination;
+  const phone = isTransporting ? undefined : (incident.contactPhone ?? incident.reporter?.phone);
   const hasSceneContact = !incident.isReporterAtScene && incident.contactPhone !== null;
   const note = listNotes(incident).at(-1);
   // On a short screen a note replaces the description and the steps, so the buttons stay in view.
@@ -68,6 +69,13 @@ export function AssignmentSummary({
             icon={Phone}
             variant="outline"
             onPress={() => callNumber(phone)}
+            style={styles.button}
+          />
+        )}
+        {(!phone || !target) && (
+          <CallDispatchButton
+            label={t('duty.callDispatch')}
+            variant="outline"
             style={styles.button}
           />
         )}

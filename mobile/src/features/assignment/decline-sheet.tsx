@@ -6,8 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../app-context';
 import { reportCannotRespond } from '../../services/crew/crew-updates';
 import { Button } from '../../ui/button';
-import { CardList } from '../../ui/card';
-import { ChoiceRow } from '../../ui/choice-row';
+import { ChoiceList } from '../../ui/choice-list';
 import { ModalSheet } from '../../ui/modal-sheet';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
@@ -52,16 +51,11 @@ export function DeclineSheet({
       }
     >
       <Text color="textSecondary">{t('assignment.decline.message')}</Text>
-      <CardList>
-        {REASONS.map((option) => (
-          <ChoiceRow
-            key={option}
-            title={t(`assignment.decline.${option}`)}
-            isSelected={option === selectedReason}
-            onPress={() => setSelectedReason(option)}
-          />
-        ))}
-      </CardList>
+      <ChoiceList
+        options={REASONS.map((value) => ({ value, label: t(`assignment.decline.${value}`) }))}
+        value={selectedReason}
+        onSelect={setSelectedReason}
+      />
     </ModalSheet>
   );
 }

@@ -21,9 +21,7 @@ export function IncidentBrief({ incident, maxLineCount }: IncidentBriefProps): R
       <Column flex={1}>
         <Text variant="label">{formatIncidentTitle(t, incident)}</Text>
         {incident.description !== null && (
-          <Text variant="secondary" numberOfLines={maxLineCount}>
-            {incident.description}
-          </Text>
+          <Text numberOfLines={maxLineCount}>{incident.description}</Text>
         )}
       </Column>
     </Row>

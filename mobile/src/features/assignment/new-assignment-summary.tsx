@@ -9,6 +9,7 @@ import { Text } from '../../ui/text';
 import { useIsShortScreen } from '../../ui/use-is-short-screen';
 import { useAgeMs } from '../../ui/use-now';
 import { formatEtaMinutes, formatIncidentVillage } from '../incident/incident-text';
+import { LatestNote, listNotes } from '../incident/latest-note';
 import { IncidentBrief } from './incident-brief';
 import { SceneBadges } from './scene-badges';
 import type { ActiveAssignment } from './use-active-assignment';
@@ -37,6 +38,7 @@ export function NewAssignmentSummary(active: ActiveAssignment): ReactNode {
   const { incident } = active;
   const { estimate } = active.assignment;
   const { accuracyM, locationSource } = incident;
+  const note = isShortScreen ? undefined : listNotes(incident).at(-1);
   return (
     <>
       <Row gap={8} justify="space-between" isWrapping role="alert" aria-live="assertive">
@@ -54,6 +56,7 @@ export function NewAssignmentSummary(active: ActiveAssignment): ReactNode {
         )}
       </Column>
       <IncidentBrief incident={incident} maxLineCount={isShortScreen ? 1 : 2} />
+      {note && <LatestNote note={note} />}
       <SceneBadges {...active} />
       {!isShortScreen && <Divider />}
       <Row gap={12} align="flex-start" isWrapping>

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../app-context';
 import { reportCrewStatus } from '../../services/crew/crew-updates';
 import { Button } from '../../ui/button';
-import { CardList } from '../../ui/card';
-import { ChoiceRow } from '../../ui/choice-row';
+import { ChoiceList } from '../../ui/choice-list';
 import { ModalSheet } from '../../ui/modal-sheet';
 
 export function OutcomeSheet({
@@ -33,16 +32,11 @@ export function OutcomeSheet({
         />
       }
     >
-      <CardList>
-        {CREW_OUTCOMES.map((option) => (
-          <ChoiceRow
-            key={option}
-            title={t(`assignment.outcome.${option}`)}
-            isSelected={option === outcome}
-            onPress={() => setOutcome(option)}
-          />
-        ))}
-      </CardList>
+      <ChoiceList
+        options={CREW_OUTCOMES.map((value) => ({ value, label: t(`assignment.outcome.${value}`) }))}
+        value={outcome}
+        onSelect={setOutcome}
+      />
     </ModalSheet>
   );
 }

@@ -23,9 +23,6 @@ export function SceneBadges({ assignment, incident }: ActiveAssignment): ReactNo
     ({ kind, createdAt }) => kind === 'pin_moved' && createdAt > assignment.createdAt,
   );
   const noteCount = listNotes(incident).length;
-  const isNew = assignment.status === 'dispatched';
-  // After a crew has set out, the summary shows the latest note itself.
-  const shownNoteCount = isNew ? 0 : 1;
 
   const badges: BadgeProps[] = [];
   if (pinMove) {
@@ -36,12 +33,13 @@ export function SceneBadges({ assignment, incident }: ActiveAssignment): ReactNo
     badges.push({ tone: 'warning', icon: TriangleAlert, label: t('queue.flag.lowAccuracy') });
   if (linkedReports.length > 0)
     badges.push({ icon: Link, label: t('assignment.linkedPins', { count: linkedReports.length }) });
-  if (noteCount > shownNoteCount)
+  // The summary shows the latest note itself.
+  if (noteCount > 1)
     badges.push({ icon: MessageSquare, label: t('assignment.notes', { count: noteCount }) });
   if (media.length > 0)
     badges.push({ icon: Image, label: t('assignment.media', { count: media.length }) });
   // A new assignment fills a short screen, so only the warnings stay.
-  const isCompact = isShortScreen && isNew;
+  const isCompact = isShortScreen && assignment.status === 'dispatched';
   const visibleBadges = badges.filter(({ tone }) => !isCompact || tone === 'warning');
   if (visibleBadges.length === 0 && !reporterPosition) return null;
 

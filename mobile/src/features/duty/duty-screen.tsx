@@ -7,11 +7,12 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
+import { Row } from '../../ui/layout';
 import { MessageState } from '../../ui/message-state';
 import { QueryFallback } from '../../ui/query-state';
 import { Screen } from '../../ui/screen';
 import { LargeHeader } from '../../ui/screen-header';
-import { ListSkeleton, SkeletonBlock } from '../../ui/skeleton';
+import { Skeleton, SkeletonBlock } from '../../ui/skeleton';
 import { SignalBanner } from '../assignment/signal-banner';
 import { CallDispatchButton } from '../hotlines/call-dispatch-button';
 import { AccountButtons } from './account-buttons';
@@ -29,10 +30,10 @@ function DutyStatus({ query }: DutyScreenProps): ReactNode {
       <QueryFallback
         query={query}
         skeleton={
-          <ListSkeleton rowCount={1}>
+          <Skeleton>
             <SkeletonBlock height={96} />
             <SkeletonBlock height={280} />
-          </ListSkeleton>
+          </Skeleton>
         }
       />
     );
@@ -50,8 +51,18 @@ function DutyStatus({ query }: DutyScreenProps): ReactNode {
 
 function DutyAction({ unit }: Pick<CrewState, 'unit'>): ReactNode {
   const { t } = useTranslation();
-  if (!unit) return <CallDispatchButton label={t('duty.callDispatch')} variant="outline" />;
-  if (unit.availability !== 'offline') return <OffDutyButton unit={unit} />;
+  const callButton = (
+    <CallDispatchButton label={t('duty.callDispatch')} variant="outline" style={{ flexGrow: 1 }} />
+  );
+  if (!unit) return callButton;
+  if (unit.availability !== 'offline') {
+    return (
+      <Row gap={8} isWrapping>
+        {callButton}
+        <OffDutyButton unit={unit} />
+      </Row>
+    );
+  }
   return (
     <Button
       label={t('duty.goOnDuty')}

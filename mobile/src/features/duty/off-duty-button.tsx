@@ -18,6 +18,7 @@ export function OffDutyButton({ unit }: { unit: Unit }): ReactNode {
         icon={Power}
         variant="outline"
         onPress={() => setIsConfirming(true)}
+        style={{ flexGrow: 1 }}
       />
       {isConfirming && (
         <ConfirmSheet
