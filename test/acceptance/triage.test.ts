@@ -1,7 +1,12 @@
 import { expect, test } from 'vitest';
 import { setUpAcceptanceTest } from '../support/acceptance';
 import { postLinks } from '../support/dispatch-fixtures';
-import { createDispatchedIncident, getIncident, submitSos } from '../support/incident-fixtures';
+import {
+  createDispatchedIncident,
+  createSubmittedIncident,
+  getIncident,
+  submitSos,
+} from '../support/incident-fixtures';
 
 const { server, openPhone } = await setUpAcceptanceTest();
 
@@ -41,6 +46,29 @@ test('saves a staff-only note', async () => {
   await expect
     .poll(async () => (await readIncident()).updates.at(-1))
     .toMatchObject({ text: 'Dog at the gate', visibility: 'staff' });
+});
+
+test('keeps a typed message when a template is added', async () => {
+  const { dispatcher } = await openIncident();
+  await dispatcher.tapButton('Message caller');
+  const messageField = dispatcher.page.getByRole('textbox');
+  await messageField.fill('Go to the chapel.');
+
+  await dispatcher.tapButton('Higher ground');
+
+  expect(await messageField.inputValue()).toMatch(/^Go to the chapel\. Move to higher ground/);
+});
+
+test('calls the reporter of an incident whose details cannot load', async () => {
+  const { citizen, dispatcher: account } = await createSubmittedIncident(server);
+  const dispatcher = await openPhone({ account });
+  await dispatcher.waitForText('Not seen yet');
+  await dispatcher.setState({ isAirplaneMode: true });
+
+  await dispatcher.tapButton(/Not seen yet/);
+  await dispatcher.tapButton(`Call ${citizen.fullName}`);
+
+  expect((await dispatcher.getState()).openedUrls).toEqual([`tel:${citizen.phone}`]);
 });
 
 test('replaces the assigned unit', async () => {

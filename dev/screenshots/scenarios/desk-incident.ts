@@ -54,7 +54,7 @@ export const scenarios: Scenarios = {
     await phone.tapButton('Assign Engine 1');
     await phone.tapButton('Status of Engine 1');
     await capture(phone, 'incident-relay-status');
-    await phone.tapButton('Save');
+    await phone.tapButton('Change to “En route”');
     await phone.tapButton('ETA of Engine 1');
     await phone.page.getByRole('textbox').fill('25');
     await capture(phone, 'incident-eta');
@@ -73,6 +73,24 @@ export const scenarios: Scenarios = {
     await capture(phone, 'incident-timeline');
     await phone.tapButton('Open the full map');
     await capture(phone, 'incident-map-full');
+  },
+
+  async unconfirmedCrew(context) {
+    const { server, createAccount, openPhone, capture } = context;
+    const incident = await context.submitIncident(await createAccount('citizen'));
+    const handler = await createAccount('dispatcher', { fullName: 'Demo Dispatcher 2' });
+    await context.assignUnit(handler, incident, await context.createUnit());
+    await server.context.database
+      .updateTable('assignments')
+      .set({ isReceiptOverdue: true })
+      .execute();
+
+    const phone = await openPhone({ account: await createAccount('dispatcher') });
+    await phone.waitForText('Waiting for the crew');
+    await capture(phone, 'queue-unconfirmed-crew');
+    await phone.tapButton(/Crew has not confirmed/);
+    await phone.waitForText('Crew of Ambulance 2');
+    await capture(phone, 'incident-unconfirmed-crew');
   },
 
   async flags({ createAccount, submitIncident, callApi, openPhone, capture, locations }) {

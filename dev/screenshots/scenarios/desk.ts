@@ -57,6 +57,7 @@ export const scenarios: Scenarios = {
     await phone.waitForText('Add a unit');
     await capture(phone, 'incident-linked');
 
+    await phone.tapButton('More');
     await phone.tapButton('Resolve');
     await tapChoice(phone, 'radio', 'Help was given');
     await capture(phone, 'incident-resolve');
@@ -82,5 +83,8 @@ export const scenarios: Scenarios = {
     await tapChoice(phone, 'radio', 'All closed');
     await phone.waitForText('Help was given');
     await capture(phone, 'queue-closed');
+    await phone.page.getByRole('tab', { name: 'Units' }).click();
+    await phone.waitForText('All · 12');
+    await capture(phone, 'units-typhoon');
   },
 };

@@ -85,7 +85,7 @@ export const scenarios: Scenarios = {
     const account = await createAccount('dispatcher');
     await createFleet(context, account);
     const phone = await openPhone({ account, path: '/units' });
-    await phone.waitForText(/Assigned · #/);
+    await phone.waitForText(/^#\d+ · /);
     await capture(phone, 'units-full');
     await phone.tapButton(/Ambulance 2/);
     await phone.waitForText('The dotted line');

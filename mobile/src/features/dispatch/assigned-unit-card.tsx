@@ -1,10 +1,12 @@
 import type { Assignment } from '@dispatch/common/api/assignments';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Timer from 'lucide-react-native/icons/timer';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Badge } from '../../ui/badge';
 import { CardList } from '../../ui/card';
 import { IconTile } from '../../ui/icon';
 import { Row } from '../../ui/layout';
@@ -15,6 +17,8 @@ import { EtaTile } from '../incident/eta-tile';
 import { UNIT_APPEARANCES } from '../incident/incident-appearance';
 import { formatTravelDistance } from '../incident/incident-text';
 import { AssignmentWarning } from '../queue/incident-badges';
+import { isReceiptOverdue } from '../queue/queue-sections';
+import { CrewContacts } from '../units/crew-contacts';
 import { ActionTile } from './action-tile';
 import { EtaSheet, RelayStatusSheet, ReleaseSheet } from './assignment-sheets';
 
@@ -34,7 +38,7 @@ export function AssignedUnitCard({
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const [sheetName, setSheetName] = useState<keyof typeof SHEETS | null>(null);
-  const { unitName: unit, unitKind, status, plate, estimate, destination } = assignment;
+  const { unitName: unit, unitKind, status, plate, estimate, destination, receipt } = assignment;
   const Sheet = sheetName && SHEETS[sheetName];
   return (
     <>
@@ -49,6 +53,9 @@ export function AssignedUnitCard({
         >
           {estimate && <Text variant="secondary">{formatTravelDistance(t, estimate)}</Text>}
           <Row style={{ paddingTop: 4 }}>
+            {status === 'dispatched' && receipt === 'received' && (
+              <Badge tone="success" icon={CheckCheck} label={t('dispatch.received')} />
+            )}
             <AssignmentWarning assignment={assignment} />
           </Row>
         </ListRow>
@@ -82,6 +89,7 @@ export function AssignedUnitCard({
           />
         </Row>
       </CardList>
+      {isReceiptOverdue(assignment) && <CrewContacts unitId={assignment.unitId} />}
       {Sheet && (
         <Sheet assignment={assignment} isOnlyUnit={isOnlyUnit} onClose={() => setSheetName(null)} />
       )}

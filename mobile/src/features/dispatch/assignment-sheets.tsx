@@ -40,7 +40,9 @@ export function RelayStatusSheet({
     <ConfirmSheet
       title={t('dispatch.relayTitle', { unit: assignment.unitName })}
       message={t('dispatch.relayMessage')}
-      confirmLabel={t('common.save')}
+      confirmLabel={t('dispatch.relayConfirm', {
+        status: t(`incident.assignmentStatus.${status}`),
+      })}
       variant="neutral"
       onConfirm={relay.mutate}
       onClose={onClose}

@@ -49,7 +49,8 @@ export function CallerSummary({ incident }: IncidentProps): ReactNode {
       {hasContact && contactPhone === null && <ListRow title={title} subtitle={contactRole} />}
       {reporter && (
         <CallRow
-          title={[reporter.fullName, reporter.age].filter((part) => part !== null).join(', ')}
+          title={reporter.fullName ?? t('dispatch.unnamedCaller')}
+          age={reporter.age}
           phone={reporter.phone}
         >
           <ReporterStatus incident={incident} />

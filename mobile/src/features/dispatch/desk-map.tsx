@@ -1,65 +1,53 @@
 import type { Incident } from '@dispatch/common/api/incidents';
-import { type Bounds, getDistanceM, toCoordinates } from '@dispatch/common/domain/coordinates';
+import type { Unit } from '@dispatch/common/api/units';
+import { type Bounds, toCoordinates } from '@dispatch/common/domain/coordinates';
 import { findPrimaryAssignment } from '@dispatch/common/domain/incident-progress';
 import { type ReactNode, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSuggestedUnits } from '../../queries/assignment-queries';
 import { useIncident, useOpenIncidents } from '../../queries/incident-queries';
-import { useProvince } from '../../queries/province-queries';
 import { useRoute } from '../../queries/dispatch-queries';
 import { useUnits } from '../../queries/unit-queries';
 import { MOTION_DURATION_MS } from '../../ui/tokens';
-import { createIncidentMarker } from '../incident/incident-appearance';
+import { createIncidentDot, createIncidentMarker } from '../incident/incident-appearance';
 import { createReporterMarkers } from '../incident/reporter-position';
 import { useRemainingRoute } from '../incident/use-remaining-route';
 import { getBounds } from '../map/map-bounds';
-import type { MapMarker } from '../map/map-overlays';
 import type { MapCamera } from '../map/map-view-props';
-import { ProvinceMap } from '../map/province-map';
 import type { QueueSelectionProps } from '../queue/queue-props';
 import { isUnacknowledged } from '../queue/queue-sections';
+import { DeclutteredMap } from '../units/decluttered-map';
 import { createFleetMarker } from '../units/unit-markers';
 
 /** Without a selection there is no assignment, so no route to this point is requested. */
 const NO_PIN = { lat: 0, lng: 0 };
-const MIN_ICON_DISTANCE_M = 1000;
+/** With more open incidents than this, only new and urgent ones get an icon. */
+const MAX_ICON_COUNT = 25;
 const CAMERA_PADDING = { top: 72, right: 56, bottom: 72, left: 56 };
 
 /** Moves only when `subject` changes, so a moving unit never takes the map from the dispatcher. */
 function useSubjectCamera(subject: string, bounds: Bounds | undefined): MapCamera | undefined {
   const durationMs = useReducedMotion() ? 0 : MOTION_DURATION_MS;
-  const [state, setState] = useState<{ subject: string; camera: MapCamera }>();
-  if (bounds && state?.subject !== subject)
-    setState({ subject, camera: { bounds, padding: CAMERA_PADDING, durationMs } });
+  const [state, setState] = useState<{ subject: string; camera?: MapCamera }>();
+  if (state?.subject !== subject)
+    setState({ subject, camera: bounds && { bounds, padding: CAMERA_PADDING, durationMs } });
   return state?.camera;
 }
 
-/**
- * An incident is a dot unless it is unacknowledged or urgent and no other icon is near it, which
- * keeps 40 reports of one landslide readable.
- */
-function createQueueMarkers(
-  incidents: Incident[],
-  selection: Incident | undefined,
-): { dots: MapMarker[]; icons: MapMarker[] } {
-  const dots: MapMarker[] = [];
-  const icons: MapMarker[] = selection
-    ? [{ ...createIncidentMarker(selection), hasHalo: true }]
-    : [];
-  for (const incident of incidents.filter(({ id }) => id !== selection?.id)) {
-    const marker = createIncidentMarker(incident);
-    const hasIcon =
-      (isUnacknowledged(incident) || incident.triage?.isUrgent) &&
-      icons.every((icon) => getDistanceM(icon, marker) > MIN_ICON_DISTANCE_M);
-    if (hasIcon) icons.unshift(marker);
-    else dots.push({ ...marker, icon: undefined });
-  }
-  return { dots, icons };
+function hasPriority(incident: Incident): boolean {
+  return isUnacknowledged(incident) || Boolean(incident.triage?.isUrgent);
+}
+
+/** Uses the units' stations, because bounds that followed moving units would never rest. */
+function getOverviewBounds(incidents: Incident[], units: Unit[]): Bounds | undefined {
+  const pins = incidents.filter(({ triage }) => !triage?.isOutsideProvince);
+  return pins.length > 0 ? getBounds([...pins, ...units.map((unit) => unit.station)]) : undefined;
 }
 
 /** Every open incident and unit on duty, with the route of the assigned or best unit to the selection. */
 export function DeskMap({ selectedId, onOpenIncident }: QueueSelectionProps): ReactNode {
-  const { data: province } = useProvince();
+  const insets = useSafeAreaInsets();
   const { data: incidents = [] } = useOpenIncidents();
   const { data: units = [] } = useUnits();
   const { data: detail } = useIncident(selectedId);
@@ -80,29 +68,41 @@ export function DeskMap({ selectedId, onOpenIncident }: QueueSelectionProps): Re
   const route = suggestedRoute?.geometry?.coordinates ?? assignedRoute;
   const camera = useSubjectCamera(
     [selection?.id, selection?.lat, unit?.id, route.length > 0].join(),
-    selection
-      ? getBounds([selection, origin ?? selection, ...route.map(toCoordinates)])
-      : province?.bounds,
+    selection && getBounds([selection, origin ?? selection, ...route.map(toCoordinates)]),
   );
 
-  const { dots, icons } = createQueueMarkers(incidents, selection);
+  const otherIncidents = incidents.filter(({ id }) => id !== selection?.id);
+  const onDutyUnits = units.filter(({ availability }) => availability !== 'offline');
   // Later markers are drawn on top, so a unit never covers a new request.
   const markers = [
-    ...dots,
-    ...units.filter(({ availability }) => availability !== 'offline').map(createFleetMarker),
-    ...icons,
+    ...otherIncidents
+      .filter((incident) => !hasPriority(incident))
+      .map(incidents.length > MAX_ICON_COUNT ? createIncidentDot : createIncidentMarker),
+    ...onDutyUnits.filter((other) => other !== unit).map(createFleetMarker),
+    ...(origin ? [origin] : []),
+    ...otherIncidents
+      .filter(hasPriority)
+      .map((incident) => ({
+        ...createIncidentMarker(incident),
+        hasHalo: isUnacknowledged(incident),
+      })),
     ...createReporterMarkers(detail?.reporterPosition),
+    ...(selection ? [{ ...createIncidentMarker(selection), hasHalo: true }] : []),
   ];
 
   return (
-    <ProvinceMap
+    <DeclutteredMap
+      bounds={getOverviewBounds(incidents, onDutyUnits)}
       camera={camera}
+      topInset={insets.top}
+      bottomInset={insets.bottom}
       markers={markers}
       route={route}
       onPress={(_coordinates, features) => {
         const markerIds = features.map((feature) => feature.properties?.markerId);
+        const pressedIncidents = incidents.filter(({ id }) => markerIds.includes(id));
         const incidentId =
-          markerIds.find((markerId) => incidents.some(({ id }) => id === markerId)) ??
+          (pressedIncidents.findLast(hasPriority) ?? pressedIncidents.at(-1))?.id ??
           units.find(({ id }) => markerIds.includes(id))?.activeIncidentId;
         if (incidentId) onOpenIncident(incidentId);
       }}

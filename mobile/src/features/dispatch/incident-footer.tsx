@@ -20,7 +20,7 @@ import { useBackPress } from '../../ui/use-back-press';
 import { useIsLargeText } from '../../ui/use-is-large-text';
 import { getQueueSection, isUnacknowledged, sortByPriority } from '../queue/queue-sections';
 import type { IncidentNavigationProps } from './incident-props';
-import { FalseAlarmSheet, ResolveSheet, TypeSheet } from './incident-sheets';
+import { FalseAlarmSheet, hasUnitArrived, ResolveSheet, TypeSheet } from './incident-sheets';
 import { hasMessageRecipient, MoreActions, type SheetName } from './more-actions';
 import { PinEditor } from './pin-editor';
 import { MessageSheet, StaffNoteSheet } from './text-sheets';
@@ -49,10 +49,14 @@ function MoreButton({
   );
 }
 
-/** A caller who still waits for a unit needs news, so Resolve is not the next step. */
+/** A caller who still waits for help needs news, so Resolve is not the next step. */
 function getDefaultSheetName(incident: IncidentDetail): SheetName {
   if (isClosedStatus(incident.status)) return 'note';
-  if (getQueueSection(incident) !== 'waiting') return 'resolve';
+  const isReadyToResolve =
+    hasUnitArrived(incident) ||
+    getQueueSection(incident) === 'confirm' ||
+    incident.updates.at(-1)?.kind === 'no_longer_needed';
+  if (isReadyToResolve) return 'resolve';
   return hasMessageRecipient(incident) ? 'message' : 'note';
 }
 

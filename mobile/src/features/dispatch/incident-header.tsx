@@ -14,11 +14,12 @@ import { Column, Row } from '../../ui/layout';
 import { HeaderRow } from '../../ui/screen-header';
 import { Text } from '../../ui/text';
 import { useAgeMs } from '../../ui/use-now';
-import { formatIncidentTitle, formatIncidentVillage } from '../incident/incident-text';
+import { formatIncidentReference, formatIncidentTitle } from '../incident/incident-text';
 import { getQueueSection, getWaitingSince } from '../queue/queue-sections';
 
 const TIMER_TONES = {
   new: 'danger',
+  receiptOverdue: 'danger',
   confirm: 'warning',
   waiting: 'warning',
   inProgress: 'progress',
@@ -55,7 +56,7 @@ export function IncidentHeader({
             </Text>
             {!isClosedStatus(incident.status) && <TimerBadge incident={incident} />}
           </Row>
-          <Text variant="secondary">{`#${incident.number} · ${formatIncidentVillage(t, incident)}`}</Text>
+          <Text variant="secondary">{formatIncidentReference(t, incident)}</Text>
         </Column>
       ) : (
         <Text role="heading" variant="heading" style={styles.title}>

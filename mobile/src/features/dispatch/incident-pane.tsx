@@ -1,24 +1,27 @@
 import { isClosedStatus } from '@dispatch/common/domain/incident-status';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUser } from '../../app-context';
 import { useSuggestedUnits } from '../../queries/assignment-queries';
-import { useIncident } from '../../queries/incident-queries';
+import { useIncident, useOpenIncidents } from '../../queries/incident-queries';
 import { Card, Section } from '../../ui/card';
 import { Row } from '../../ui/layout';
-import { QueryFallback, StaleDataBanner } from '../../ui/query-state';
+import { LiveDataBanner } from '../../ui/query-state';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useBackPress } from '../../ui/use-back-press';
 import { useIsTablet } from '../../ui/use-is-tablet';
-import { IncidentSkeleton } from '../incident/incident-skeleton';
 import { LatestNote, listNotes } from '../incident/latest-note';
+import { createStaffMarkers } from '../incident/scene-markers';
 import { Timeline } from '../incident/timeline';
 import { IncidentMedia } from '../media/incident-media';
 import { FlagBadges, listFlags } from '../queue/incident-badges';
+import { HandlerBadge } from '../queue/incident-handler';
 import { CallerSummary } from './caller-summary';
 import { DuplicateSuggestions } from './duplicate-suggestions';
 import { IncidentBanners } from './incident-banners';
 import { IncidentFacts } from './incident-facts';
+import { IncidentFallback } from './incident-fallback';
 import { IncidentFooter } from './incident-footer';
 import { IncidentHeader } from './incident-header';
 import { IncidentUnits } from './incident-units';
@@ -39,20 +42,24 @@ export function IncidentPane({
 }: IncidentPaneProps): ReactNode {
   const { t } = useTranslation();
   const isTablet = useIsTablet();
+  const userId = useUser()?.id;
   const query = useIncident(incidentId);
   // Loads the units beside the incident instead of after it, which saves a round trip.
   useSuggestedUnits(incidentId);
   useBackPress(onClose);
   const incident = query.data;
-  const header = <IncidentHeader incident={incident} onClose={onClose} />;
+  const summary = useOpenIncidents().data?.find(({ id }) => id === incidentId);
+  const header = <IncidentHeader incident={incident ?? summary} onClose={onClose} />;
   if (!incident) {
     return (
       <Screen header={header}>
-        <QueryFallback query={query} skeleton={<IncidentSkeleton />} />
+        <IncidentFallback query={query} summary={summary} />
       </Screen>
     );
   }
   const isOpen = !isClosedStatus(incident.status);
+  const handlerId = incident.triage?.handlerId;
+  const hasOtherHandler = isOpen && Boolean(handlerId) && handlerId !== userId;
   const note = listNotes(incident).at(-1);
   const navigationProps = { incident, onOpenIncident };
   return (
@@ -61,13 +68,14 @@ export function IncidentPane({
       footer={<IncidentFooter {...navigationProps} />}
       onRefresh={query.refetch}
     >
-      <StaleDataBanner query={query} />
+      <LiveDataBanner query={query} />
       <IncidentBanners {...navigationProps} />
       <LinkedReports {...navigationProps} />
-      {!isTablet && <MapPreview incident={incident} />}
-      {listFlags(incident).length > 0 && (
+      {!isTablet && <MapPreview incident={incident} markers={createStaffMarkers(incident)} />}
+      {(hasOtherHandler || listFlags(incident).length > 0) && (
         <Row gap={6} isWrapping>
           <FlagBadges incident={incident} />
+          {hasOtherHandler && <HandlerBadge incident={incident} />}
         </Row>
       )}
       {incident.description !== null && <Text selectable>{incident.description}</Text>}

@@ -45,11 +45,11 @@ function ClosureEffects({
   return (
     <>
       {assignments.length > 0 && (
-        <Banner tone="progress" icon={Info} title={t('dispatch.unitsReleased', { units })} />
+        <Banner tone="warning" icon={Info} title={t('dispatch.unitsReleased', { units })} />
       )}
       {linkedReports.length > 0 && (
         <Banner
-          tone="progress"
+          tone="neutral"
           icon={Info}
           title={t('links.stayOpen', { count: linkedReports.length })}
         />
@@ -70,11 +70,15 @@ function useClosure({
   );
 }
 
+/** The incident's own status does not tell: it stays `on_scene` after that unit is released. */
+export function hasUnitArrived({ assignments }: Incident): boolean {
+  return assignments.some(({ status }) => isStatusAfter(status, 'en_route'));
+}
+
 export function ResolveSheet({ incident, onClose }: IncidentSheetProps): ReactNode {
   const { t } = useTranslation();
-  const hasArrived = isStatusAfter(incident.status, 'en_route');
   const [outcome, setOutcome] = useState<IncidentOutcome | undefined>(
-    hasArrived ? 'assisted' : undefined,
+    hasUnitArrived(incident) ? 'assisted' : undefined,
   );
   const closure = useClosure({ incident, onClose });
   return (

@@ -1,3 +1,4 @@
+import type { Incident } from '@dispatch/common/api/incidents';
 import { router } from 'expo-router';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
@@ -15,10 +16,15 @@ import { useIsShortScreen } from '../../ui/use-is-short-screen';
 import { useTheme } from '../../ui/use-theme';
 import { IncidentMap } from '../incident/incident-map';
 import { formatLocationSource } from '../incident/incident-text';
-import { createStaffMarkers } from '../incident/scene-markers';
-import type { IncidentProps } from './incident-props';
+import type { MapMarker } from '../map/map-overlays';
 
-export function MapPreview({ incident }: IncidentProps): ReactNode {
+export function MapPreview({
+  incident,
+  markers,
+}: {
+  incident: Incident;
+  markers?: MapMarker[];
+}): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   // On a short screen the first Assign button must stay in view.
@@ -29,12 +35,7 @@ export function MapPreview({ incident }: IncidentProps): ReactNode {
       onPress={() => router.navigate(`/incident-map/${incident.id}`)}
     >
       <Card isPadded={false} style={{ height }}>
-        <IncidentMap
-          incident={incident}
-          markers={createStaffMarkers(incident)}
-          isInteractive={false}
-          topInset={16}
-        />
+        <IncidentMap incident={incident} markers={markers} isInteractive={false} topInset={16} />
         <Row gap={8} align="flex-start" justify="space-between" style={styles.overlay}>
           <View style={styles.badge}>
             <MaxFontScaleContext value={BAR_MAX_FONT_SCALES.header}>

@@ -50,6 +50,13 @@ function TextSheet({
   const [isDiscarding, setIsDiscarding] = useState(false);
   const submission = useDispatchMutation((api) => sendText(api, request), onClose);
   const length = countCharacters(request.text.trim());
+
+  /** Replaces another template, and keeps what the dispatcher typed. */
+  function insertTemplate(text: string): void {
+    const isTyped = length > 0 && !templates?.some((template) => template.text === request.text);
+    if (!request.text.includes(text)) setText(isTyped ? `${request.text.trim()} ${text}` : text);
+  }
+
   // It replaces the sheet, because iOS cannot dismiss a modal together with one inside it.
   if (isDiscarding)
     return <DiscardSheet onConfirm={onClose} onClose={() => setIsDiscarding(false)} />;
@@ -75,8 +82,8 @@ function TextSheet({
             <Chip
               key={label}
               label={label}
-              isSelected={text === request.text}
-              onPress={() => setText(text)}
+              isSelected={request.text.includes(text)}
+              onPress={() => insertTemplate(text)}
             />
           ))}
         </Row>
@@ -114,13 +121,15 @@ export function MessageSheet({ incident, onClose }: IncidentSheetProps): ReactNo
   const { t } = useTranslation();
   const [includesLinkedReports, setIncludesLinkedReports] = useState(false);
   const count = incident.linkedReports?.length ?? 0;
+  const hasUnit = incident.assignments.length > 0;
+  const templateNames = MESSAGE_TEMPLATES.filter((name) => name !== 'busy' || !hasUnit);
   return (
     <TextSheet
       title={t('dispatch.messageTitle')}
       hint={t(incident.reporter ? 'dispatch.messageHint' : 'dispatch.messageSmsHint')}
       submitLabel={t('dispatch.sendMessage')}
       maxLength={MAX_MESSAGE_LENGTH}
-      templates={MESSAGE_TEMPLATES.map((name) => ({
+      templates={templateNames.map((name) => ({
         label: t(`dispatch.template.${name}.label`),
         text: t(`dispatch.template.${name}.text`),
       }))}

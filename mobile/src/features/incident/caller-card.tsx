@@ -11,18 +11,21 @@ import { useCallNumber } from '../hotlines/use-call-number';
 export function CallRow({
   title,
   phone,
+  age,
   children,
 }: {
   title: string;
   phone: string;
+  age?: number | null;
   children?: ReactNode;
 }): ReactNode {
   const { t } = useTranslation();
   const callNumber = useCallNumber();
+  const number = formatPhoneNumber(phone);
   return (
     <ListRow
       title={title}
-      subtitle={formatPhoneNumber(phone)}
+      subtitle={age ? `${number} · ${t('incident.age', { age })}` : number}
       trailing={
         <IconButton
           icon={Phone}
@@ -49,7 +52,8 @@ export function CallerCard({ incident }: { incident: IncidentDetail }): ReactNod
       )}
       {reporter && (
         <CallRow
-          title={[reporter.fullName, reporter.age].filter((part) => part !== null).join(', ')}
+          title={reporter.fullName ?? t('dispatch.unnamedCaller')}
+          age={reporter.age}
           phone={reporter.phone}
         />
       )}

@@ -35,14 +35,15 @@ export const UNIT_APPEARANCES: Record<UnitKind, Appearance> = {
   boat: { icon: Ship, mapIcon: 'ship' },
 };
 
-export function createIncidentMarker({
-  id,
-  lat,
-  lng,
-  type,
-}: Pick<Incident, 'id' | 'lat' | 'lng' | 'type'>): MapMarker {
+type IncidentPin = Pick<Incident, 'id' | 'lat' | 'lng' | 'type'>;
+
+export function createIncidentMarker({ id, lat, lng, type }: IncidentPin): MapMarker {
   const { tone, mapIcon } = INCIDENT_APPEARANCES[type];
   return { id, lat, lng, tone, icon: mapIcon };
+}
+
+export function createIncidentDot(pin: IncidentPin): MapMarker {
+  return { ...createIncidentMarker(pin), icon: undefined };
 }
 
 export function createUnitMarker(assignment: Assignment, { lat, lng }: Coordinates): MapMarker {

@@ -21,6 +21,10 @@ export function formatIncidentVillage(
   return village ? formatVillageName(village) : t('incident.outsideProvince');
 }
 
+export function formatIncidentReference(t: TFunction, incident: Incident): string {
+  return `#${incident.number} · ${formatIncidentVillage(t, incident)}`;
+}
+
 export function formatLocationSource(
   t: TFunction,
   { locationSource, accuracyM }: Pick<Incident, 'locationSource' | 'accuracyM'>,

@@ -5,7 +5,7 @@ import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/use-theme';
 
-function getInitials(fullName: string): string {
+export function getInitials(fullName: string): string {
   const letters = fullName.split(' ').flatMap((word) => word.match(/[\p{L}\d]/u) ?? []);
   return [letters[0], letters.slice(1).at(-1)].join('').toUpperCase();
 }

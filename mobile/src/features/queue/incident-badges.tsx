@@ -15,6 +15,7 @@ import { formatAge } from '../../i18n/format';
 import { Badge } from '../../ui/badge';
 import { useHasElapsed } from '../../ui/use-has-elapsed';
 import { useAgeMs } from '../../ui/use-now';
+import { isReceiptOverdue } from './queue-sections';
 
 const FLAG_APPEARANCES = {
   urgent: { icon: Flag, tone: 'danger', isFilled: true },
@@ -56,9 +57,9 @@ function LastSeenBadge({ recordedAt }: { recordedAt: string }): ReactNode {
 /** Says that a crew has not confirmed, or that a moving unit has stopped reporting. */
 export function AssignmentWarning({ assignment }: { assignment: Assignment }): ReactNode {
   const { t } = useTranslation();
-  const { status, receipt, position, createdAt } = assignment;
+  const { status, position, createdAt } = assignment;
   const isStale = useHasElapsed(position?.recordedAt ?? createdAt, STALE_POSITION_AGE_MS);
-  if (status === 'dispatched' && receipt === 'overdue') {
+  if (isReceiptOverdue(assignment)) {
     return <Badge tone="danger" icon={BellOff} label={t('queue.notConfirmed')} />;
   }
   if (!isStale || (status !== 'en_route' && status !== 'transporting')) return null;

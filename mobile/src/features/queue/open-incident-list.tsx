@@ -12,16 +12,11 @@ import { MessageState } from '../../ui/message-state';
 import { FLOATING_SHADOW, RADII, SCREEN_MARGIN } from '../../ui/tokens';
 import { useRefresh } from '../../ui/use-refresh';
 import { NoMatchesState } from './no-matches-state';
-import { filterIncidents } from './queue-filters';
+import { listFilteredEntries } from './queue-filters';
 import type { QueueFilterProps, QueueSelectionProps } from './queue-props';
 import { QueueRow } from './queue-row';
 import { QueueSectionHeader } from './queue-section-header';
-import {
-  buildQueueEntries,
-  buildQueueItems,
-  type QueueItem,
-  type QueueSection,
-} from './queue-sections';
+import { buildQueueItems, type QueueItem, type QueueSection } from './queue-sections';
 import { useTouchHold } from './use-touch-hold';
 
 const TOP_OFFSET_THRESHOLD = 40;
@@ -47,10 +42,7 @@ export function OpenIncidentList({
   const [collapsedSections, setCollapsedSections] = useState<QueueSection[]>([]);
   const { value: heldIncidents, startHold, endHold } = useTouchHold(incidents);
   const entries = useMemo(
-    () =>
-      buildQueueEntries(filterIncidents(heldIncidents, filters)).filter(
-        ({ section }) => filters.status === 'open' || filters.status === section,
-      ),
+    () => listFilteredEntries(heldIncidents, filters),
     [heldIncidents, filters],
   );
   const items = useMemo(

@@ -10,7 +10,12 @@ import { Chip } from '../../ui/chip';
 import { type Choice, ChoiceList } from '../../ui/choice-list';
 import { ModalSheet } from '../../ui/modal-sheet';
 import { SCREEN_MARGIN } from '../../ui/tokens';
-import { isClosedFilter, STATUS_FILTERS } from './queue-filters';
+import {
+  isClosedFilter,
+  listFilteredEntries,
+  type QueueFilters,
+  STATUS_FILTERS,
+} from './queue-filters';
 import type { QueueFilterProps } from './queue-props';
 
 interface FilterChipProps<Value> {
@@ -19,6 +24,8 @@ interface FilterChipProps<Value> {
   options: Choice<Value>[];
   value: Value;
   defaultLabel?: string;
+  /** The number of open rows that choosing `value` would show. */
+  countRows: (value: Value) => number;
   onChange: (value: Value) => void;
 }
 
@@ -27,10 +34,17 @@ function FilterChip<Value>({
   options,
   value,
   defaultLabel = title,
+  countRows,
   onChange,
 }: FilterChipProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.slice(1).find((option) => option.value === value);
+
+  function appendRowCount(option: Choice<Value>, index: number): Choice<Value> {
+    const rowCount = index === 0 ? 0 : countRows(option.value);
+    return rowCount === 0 ? option : { ...option, label: `${option.label} · ${rowCount}` };
+  }
+
   return (
     <>
       <Chip
@@ -42,7 +56,7 @@ function FilterChip<Value>({
       {isOpen && (
         <ModalSheet title={title} onClose={() => setIsOpen(false)}>
           <ChoiceList
-            options={options}
+            options={options.map(appendRowCount)}
             value={value}
             onSelect={(selectedValue) => {
               onChange(selectedValue);
@@ -65,6 +79,8 @@ export function QueueFilterBar({
   const { data: villages = [] } = useVillages();
   const municipalities = [...new Set(villages.map((village) => village.municipality))].sort();
   const openLabel = t('queue.status.open');
+  const countRows = (change: Partial<QueueFilters>): number =>
+    listFilteredEntries(incidents ?? [], { ...filters, ...change }).length;
   return (
     <ScrollView
       horizontal
@@ -77,6 +93,7 @@ export function QueueFilterBar({
         defaultLabel={incidents ? `${openLabel} · ${incidents.length}` : openLabel}
         options={STATUS_FILTERS.map((value) => ({ value, label: t(`queue.status.${value}`) }))}
         value={filters.status}
+        countRows={(status) => countRows({ status })}
         onChange={(status) => onChangeFilters({ ...filters, status })}
       />
       <FilterChip
@@ -86,6 +103,7 @@ export function QueueFilterBar({
           ...INCIDENT_TYPES.map((value) => ({ value, label: t(`incident.type.${value}`) })),
         ]}
         value={filters.type}
+        countRows={(type) => countRows({ type })}
         onChange={(type) => onChangeFilters({ ...filters, type })}
       />
       <FilterChip
@@ -95,6 +113,7 @@ export function QueueFilterBar({
           ...municipalities.map((value) => ({ value, label: value })),
         ]}
         value={filters.municipality}
+        countRows={(municipality) => countRows({ municipality })}
         onChange={(municipality) => onChangeFilters({ ...filters, municipality })}
       />
       {!isClosedFilter(filters.status) && (

@@ -2,7 +2,7 @@ import type { Incident } from '@dispatch/common/api/incidents';
 import { CLOSED_STATUSES, isClosedStatus } from '@dispatch/common/domain/incident-status';
 import type { IncidentType } from '@dispatch/common/domain/incident-type';
 import { getCanonicalWord, splitPlaceName } from '@dispatch/common/domain/place-names';
-import { QUEUE_SECTIONS } from './queue-sections';
+import { buildQueueEntries, QUEUE_SECTIONS, type QueueEntry } from './queue-sections';
 
 export const STATUS_FILTERS = ['open', ...QUEUE_SECTIONS, 'closed', ...CLOSED_STATUSES] as const;
 type StatusFilter = (typeof STATUS_FILTERS)[number];
@@ -66,4 +66,11 @@ export function filterIncidents(
     .filter(({ village }) => !municipality || village?.municipality === municipality)
     .filter(({ triage }) => !handlerId || triage?.handlerId === handlerId)
     .filter(createSearchTest(search));
+}
+
+/** The rows that the open queue shows under `filters`. */
+export function listFilteredEntries(incidents: Incident[], filters: QueueFilters): QueueEntry[] {
+  return buildQueueEntries(filterIncidents(incidents, filters)).filter(
+    ({ section }) => filters.status === 'open' || filters.status === section,
+  );
 }

@@ -70,7 +70,7 @@ export function QueuePane(selection: QueueSelectionProps): ReactNode {
             <QueueFilterBar {...filterProps} incidents={query.data} />
           </MaxFontScaleContext>
           <Column gap={8} style={styles.banners}>
-            {<LiveDataBanner query={query} />}
+            <LiveDataBanner query={query} />
             {hiddenCount > 0 && (
               <Banner
                 tone="danger"

@@ -2,16 +2,16 @@ import type { Incident } from '@dispatch/common/api/incidents';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Image from 'lucide-react-native/icons/image';
 import Link from 'lucide-react-native/icons/link';
-import UserRound from 'lucide-react-native/icons/user-round';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUser } from '../../app-context';
 import { Badge } from '../../ui/badge';
 import { Row } from '../../ui/layout';
 import { Pulse } from '../../ui/pulse';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { UNIT_APPEARANCES } from '../incident/incident-appearance';
 import { formatEtaMinutes } from '../incident/incident-text';
 import { AssignmentWarning, FlagBadges } from './incident-badges';
+import { HandlerBadge } from './incident-handler';
 import { getQueueSection } from './queue-sections';
 
 export function QueueRowBadges({
@@ -24,9 +24,9 @@ export function QueueRowBadges({
   isOverdue: boolean;
 }): ReactNode {
   const { t } = useTranslation();
-  const userId = useUser()?.id;
+  const isLargeText = useIsLargeText();
   if (!incident.triage) return null;
-  const { attentionReason, primaryIncident, mediaCount, handlerId, handlerName } = incident.triage;
+  const { attentionReason, primaryIncident, mediaCount } = incident.triage;
   const section = getQueueSection(incident);
   return (
     <Row gap={6} isWrapping>
@@ -76,9 +76,7 @@ export function QueueRowBadges({
       <FlagBadges incident={incident} />
       {reportCount > 1 && <Badge icon={Link} label={t('queue.reportCount', { reportCount })} />}
       {mediaCount > 0 && <Badge icon={Image} label={t('queue.mediaCount', { mediaCount })} />}
-      {handlerName !== null && (
-        <Badge icon={UserRound} label={handlerId === userId ? t('queue.you') : handlerName} />
-      )}
+      {isLargeText && <HandlerBadge incident={incident} />}
     </Row>
   );
 }

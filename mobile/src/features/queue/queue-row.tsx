@@ -18,11 +18,13 @@ import { useAgeMs } from '../../ui/use-now';
 import { useTheme } from '../../ui/use-theme';
 import { INCIDENT_APPEARANCES } from '../incident/incident-appearance';
 import { formatIncidentTitle, formatIncidentVillage } from '../incident/incident-text';
+import { HandlerInitials } from './incident-handler';
 import { QueueRowBadges } from './queue-row-badges';
 import { getQueueSection, getWaitingSince } from './queue-sections';
 
 const TIMER_COLORS = {
   new: 'text',
+  receiptOverdue: 'danger',
   confirm: 'warning',
   waiting: 'warning',
   inProgress: 'textSecondary',
@@ -89,7 +91,12 @@ export const QueueRow = memo(function QueueRow({
     >
       {isOverdue && <View style={[styles.stripe, { backgroundColor: colors.danger }]} />}
       <Touchable aria-selected={isSelected} onPress={() => onOpen(incident.id)} style={styles.row}>
-        {!isLargeText && <IconTile icon={icon} tone={tone} />}
+        {!isLargeText && (
+          <Column gap={6} justify="space-between">
+            <IconTile icon={icon} tone={tone} />
+            {!isClosed && <HandlerInitials incident={incident} />}
+          </Column>
+        )}
         <Column flex={1} gap={6}>
           <Row gap={8} align="flex-start">
             <Column flex={1}>

@@ -3,7 +3,13 @@ import { buildQueueEntries } from './queue-sections';
 
 function createIncident(minute, triage = {}, progress = 'acknowledged') {
   const createdAt = `2027-01-08T10:0${minute}:00Z`;
-  return { id: minute, createdAt, progress, triage: { isUrgent: false, ...triage } };
+  return {
+    id: minute,
+    createdAt,
+    progress,
+    assignments: [],
+    triage: { isUrgent: false, ...triage },
+  };
 }
 
 function listRows(...incidents) {
@@ -35,6 +41,14 @@ test("counts linked reports in their primary incident's row", () => {
   );
 
   expect(rows).toEqual([[1, 'inProgress', 3]]);
+});
+
+test('lists an incident whose crew has not confirmed apart from those in progress', () => {
+  const assignments = [{ status: 'dispatched', receipt: 'overdue' }];
+
+  expect(listRows({ ...createIncident(1, {}, 'dispatched'), assignments })).toEqual([
+    [1, 'receiptOverdue', 1],
+  ]);
 });
 
 test('gives a highlighted linked report its own row among the new ones', () => {

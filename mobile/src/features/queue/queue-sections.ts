@@ -1,9 +1,16 @@
+import type { Assignment } from '@dispatch/common/api/assignments';
 import type { Incident } from '@dispatch/common/api/incidents';
 
-export const QUEUE_SECTIONS = ['new', 'confirm', 'waiting', 'inProgress'] as const;
+export const QUEUE_SECTIONS = [
+  'new',
+  'receiptOverdue',
+  'confirm',
+  'waiting',
+  'inProgress',
+] as const;
 export type QueueSection = (typeof QUEUE_SECTIONS)[number];
 
-interface QueueEntry {
+export interface QueueEntry {
   incident: Incident;
   section: QueueSection;
   /** The number of open reports that the row stands for, its own included. */
@@ -18,9 +25,14 @@ export function isUnacknowledged({ triage }: Incident): boolean {
   return Boolean(triage?.unacknowledgedSince);
 }
 
+export function isReceiptOverdue({ status, receipt }: Assignment): boolean {
+  return status === 'dispatched' && receipt === 'overdue';
+}
+
 export function getQueueSection(incident: Incident): QueueSection {
-  const { progress, triage } = incident;
+  const { progress, triage, assignments } = incident;
   if (isUnacknowledged(incident)) return 'new';
+  if (assignments.some(isReceiptOverdue)) return 'receiptOverdue';
   if (triage?.primaryIncident?.isClosed) return 'confirm';
   return progress === 'acknowledged' || progress === 'finding_unit' ? 'waiting' : 'inProgress';
 }

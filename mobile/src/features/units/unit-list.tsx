@@ -37,7 +37,7 @@ export function UnitList({
         <CardSegment isFirst={index === 0} isLast={index === units.length - 1}>
           <UnitRow
             unit={unit}
-            incidentNumber={incidents.find(({ id }) => id === unit.activeIncidentId)?.number}
+            incident={incidents.find(({ id }) => id === unit.activeIncidentId)}
             onSelect={onSelect}
           />
         </CardSegment>

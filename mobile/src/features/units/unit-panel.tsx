@@ -6,11 +6,10 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { useStaff } from '../../queries/staff-queries';
 import { useFleetMutation, useUnitTrail } from '../../queries/unit-queries';
 import { changeDuty } from '../../services/api/fleet-endpoints';
 import { Button } from '../../ui/button';
-import { CardList, Section } from '../../ui/card';
+import { CardList } from '../../ui/card';
 import { ErrorBanner } from '../../ui/error-banner';
 import { IconTile } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
@@ -19,9 +18,9 @@ import { SwitchRow } from '../../ui/switch-row';
 import { Text } from '../../ui/text';
 import { SCREEN_MARGIN } from '../../ui/tokens';
 import { useBackPress } from '../../ui/use-back-press';
-import { CallRow } from '../incident/caller-card';
 import { INCIDENT_APPEARANCES } from '../incident/incident-appearance';
-import { formatIncidentTitle, formatIncidentVillage } from '../incident/incident-text';
+import { formatIncidentReference, formatIncidentTitle } from '../incident/incident-text';
+import { CrewContacts } from './crew-contacts';
 import { UnitRow } from './unit-row';
 
 function IncidentRow({ incident }: { incident: Incident }): ReactNode {
@@ -31,7 +30,7 @@ function IncidentRow({ incident }: { incident: Incident }): ReactNode {
     <ListRow
       leading={<IconTile icon={icon} tone={tone} />}
       title={formatIncidentTitle(t, incident)}
-      subtitle={`#${incident.number} · ${formatIncidentVillage(t, incident)}`}
+      subtitle={formatIncidentReference(t, incident)}
       onPress={() => router.navigate(`/incidents/${incident.id}`)}
     />
   );
@@ -63,7 +62,6 @@ interface UnitPanelProps {
 
 export function UnitPanel({ unit, incident, onClose }: UnitPanelProps): ReactNode {
   const { t } = useTranslation();
-  const crew = useStaff().data?.filter(({ id }) => unit.crewUserIds.includes(id)) ?? [];
   const dutyChange = useFleetMutation((api, isOnDuty: boolean) =>
     changeDuty(api, unit.id, isOnDuty),
   );
@@ -76,6 +74,7 @@ export function UnitPanel({ unit, incident, onClose }: UnitPanelProps): ReactNod
       <CardList>
         <UnitRow
           unit={unit}
+          incident={incident}
           trailing={
             <IconButton
               icon={X}
@@ -97,15 +96,7 @@ export function UnitPanel({ unit, incident, onClose }: UnitPanelProps): ReactNod
         )}
       </CardList>
       <TrailCaption unitId={unit.id} />
-      {crew.length > 0 && (
-        <Section title={t('fleet.crew')}>
-          <CardList>
-            {crew.map(({ id, fullName, phone }) => (
-              <CallRow key={id} title={fullName ?? t('fleet.crew')} phone={phone} />
-            ))}
-          </CardList>
-        </Section>
-      )}
+      <CrewContacts unitId={unit.id} />
       <Button
         label={t('fleet.editUnit')}
         icon={Pencil}

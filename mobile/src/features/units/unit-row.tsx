@@ -1,3 +1,4 @@
+import type { Incident } from '@dispatch/common/api/incidents';
 import { STALE_POSITION_AGE_MS, type Unit } from '@dispatch/common/api/units';
 import Clock from 'lucide-react-native/icons/clock';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -12,14 +13,25 @@ import { ListRow } from '../../ui/list-row';
 import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useAgeMs } from '../../ui/use-now';
 import { UNIT_APPEARANCES } from '../incident/incident-appearance';
+import { formatIncidentReference } from '../incident/incident-text';
 import { AVAILABILITY_TONES } from './unit-markers';
 
-function PositionAgeBadge({ recordedAt }: { recordedAt: string }): ReactNode {
+function PositionAgeBadge({
+  recordedAt,
+  isOnDuty,
+}: {
+  recordedAt: string;
+  isOnDuty: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const ageMs = useAgeMs(recordedAt);
   const age = formatAge(t, ageMs);
   return ageMs > STALE_POSITION_AGE_MS ? (
-    <Badge tone="warning" icon={Clock} label={t('incident.lastSeen', { age })} />
+    <Badge
+      tone={isOnDuty ? 'warning' : 'neutral'}
+      icon={Clock}
+      label={t('incident.lastSeen', { age })}
+    />
   ) : (
     <Badge icon={LocateFixed} label={t('incident.live', { age })} />
   );
@@ -27,15 +39,18 @@ function PositionAgeBadge({ recordedAt }: { recordedAt: string }): ReactNode {
 
 function PositionBadge({ unit }: { unit: Unit }): ReactNode {
   const { t } = useTranslation();
-  if (unit.position) return <PositionAgeBadge recordedAt={unit.position.recordedAt} />;
+  const isOnDuty = unit.availability !== 'offline';
+  if (unit.position)
+    return <PositionAgeBadge recordedAt={unit.position.recordedAt} isOnDuty={isOnDuty} />;
   if (unit.crewUserIds.length === 0)
     return <Badge icon={RadioTower} label={t('units.radioOnly')} />;
-  return unit.availability !== 'offline' && <Badge label={t('units.noPosition')} />;
+  return isOnDuty && <Badge label={t('units.noPosition')} />;
 }
 
 interface UnitRowProps {
   unit: Unit;
-  incidentNumber?: number;
+  /** The incident that `unit` is assigned to. */
+  incident: Incident | undefined;
   trailing?: ReactNode;
   onSelect?: (unitId: string) => void;
 }
@@ -43,26 +58,34 @@ interface UnitRowProps {
 /** Memoized, because every position event replaces the list. */
 export const UnitRow = memo(function UnitRow({
   unit,
-  incidentNumber,
+  incident,
   trailing = null,
   onSelect,
 }: UnitRowProps): ReactNode {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const tone = AVAILABILITY_TONES[unit.availability];
-  const availability = t(`units.availability.${unit.availability}`);
+  const status = incident?.assignments.find(({ unitId }) => unitId === unit.id)?.status;
   return (
     <ListRow
       leading={!isLargeText && <IconTile icon={UNIT_APPEARANCES[unit.kind].icon} tone={tone} />}
       title={unit.name}
-      subtitle={`${unit.plate} · ${unit.station.name}`}
+      subtitle={
+        incident && onSelect
+          ? formatIncidentReference(t, incident)
+          : `${unit.plate} · ${unit.station.name}`
+      }
       trailing={trailing}
       onPress={onSelect && (() => onSelect(unit.id))}
     >
       <Row gap={6} isWrapping style={{ paddingTop: 6 }}>
         <Badge
           tone={tone}
-          label={incidentNumber ? `${availability} · #${incidentNumber}` : availability}
+          label={t(
+            status
+              ? `incident.assignmentStatus.${status}`
+              : `units.availability.${unit.availability}`,
+          )}
         />
         <PositionBadge unit={unit} />
       </Row>

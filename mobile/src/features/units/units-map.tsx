@@ -9,9 +9,8 @@ import { useIsTablet } from '../../ui/use-is-tablet';
 import { useTheme } from '../../ui/use-theme';
 import { createIncidentMarker } from '../incident/incident-appearance';
 import { getBounds } from '../map/map-bounds';
-import type { MapMarker } from '../map/map-overlays';
 import type { MapOverlay } from '../map/map-view-props';
-import { ProvinceMap } from '../map/province-map';
+import { DeclutteredMap } from './decluttered-map';
 import { createFleetMarker } from './unit-markers';
 
 function createTrailOverlay(lines: LngLat[][], { colors }: Theme): MapOverlay {
@@ -35,12 +34,6 @@ function createTrailOverlay(lines: LngLat[][], { colors }: Theme): MapOverlay {
       },
     ],
   };
-}
-
-/** Keeps the last of the markers within about 10 m, whose icons would be drawn over each other. */
-function removeCoveredMarkers(markers: MapMarker[]): MapMarker[] {
-  const getCellKey = ({ lat, lng }: MapMarker): string => `${lat.toFixed(4)} ${lng.toFixed(4)}`;
-  return [...new Map(markers.map((marker) => [getCellKey(marker), marker])).values()];
 }
 
 interface UnitsMapProps {
@@ -70,13 +63,13 @@ export function UnitsMap({ units, selectedUnit, incident, onSelect }: UnitsMapPr
     ...(selectedUnit ? [{ ...createFleetMarker(selectedUnit), hasHalo: true }] : []),
   ];
   return (
-    <ProvinceMap
+    <DeclutteredMap
       bounds={getBounds(
         selectedUnit ? [...selectedMarkers, ...lines.flat().map(toCoordinates)] : otherMarkers,
       )}
       topInset={topInset}
       overlays={[createTrailOverlay(lines, theme)]}
-      markers={[...removeCoveredMarkers(otherMarkers), ...selectedMarkers]}
+      markers={[...otherMarkers, ...selectedMarkers]}
       onPress={(_coordinates, features) => {
         const markerIds = features.map((feature) => feature.properties?.markerId);
         const marker = otherMarkers.findLast(({ id }) => markerIds.includes(id));

@@ -9,7 +9,7 @@ import { useUnits } from '../../queries/unit-queries';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
-import { QueryFallback, StaleDataBanner } from '../../ui/query-state';
+import { LiveDataBanner, QueryFallback } from '../../ui/query-state';
 import { Screen } from '../../ui/screen';
 import { LargeHeader } from '../../ui/screen-header';
 import { ListSkeleton, SkeletonBlock } from '../../ui/skeleton';
@@ -132,7 +132,7 @@ export function UnitsScreen(): ReactNode {
           incidents={incidents}
           header={
             <Column gap={8} style={styles.listHeader}>
-              <StaleDataBanner query={query} />
+              <LiveDataBanner query={query} />
               <AvailabilityFilter units={query.data} value={filter} onChange={setFilter} />
             </Column>
           }
