@@ -11,8 +11,10 @@ const TRANSFORMED_PACKAGES = [
   '@maplibre',
   '@shopify',
   'lucide-react-native',
+  'p-limit',
   'sonner-native',
   'standard-navigation',
+  'yocto-queue',
 ];
 
 /** These hold no Flow and no jest.mock call, so they skip Babel, which is many times slower. */

@@ -1,5 +1,7 @@
+import type { ErrorBody } from '@dispatch/common/api/error-codes';
 import { SECOND_MS } from '@dispatch/common/domain/durations';
-import { createFetch } from 'ofetch';
+import { createFetch, type FetchResponse } from 'ofetch';
+import pLimit from 'p-limit';
 import type { Network } from '../device';
 import type { Scheduler } from '../scheduler';
 import type { ServerClock } from '../server-clock';
@@ -7,6 +9,8 @@ import type { SessionManager } from '../session-manager';
 import { createResponseError, RequestError } from './request-error';
 
 export const REQUEST_TIMEOUT_MS = 12 * SECOND_MS;
+/** Android runs five requests to a host at a time, so stalled reads could make an SOS wait. */
+export const MAX_CONCURRENT_READS = 3;
 
 interface RequestOptions {
   body?: object;
@@ -24,14 +28,12 @@ interface ApiClientDependencies {
   scheduler: Scheduler;
 }
 
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
 export interface ApiClient {
   baseUrl: string;
   /** Makes one attempt. Rejects with a RequestError. */
-  request<Result>(
-    method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE',
-    path: string,
-    options?: RequestOptions,
-  ): Promise<Result>;
+  request<Result>(method: Method, path: string, options?: RequestOptions): Promise<Result>;
 }
 
 /** Ends an attempt at its deadline even if the native request never reports its cancellation. */
@@ -47,12 +49,19 @@ export function createApiClient(
 ): ApiClient {
   const fetchJson = createFetch({
     fetch: network.fetch,
-    defaults: { baseURL: baseUrl, retry: false, ignoreResponseError: true },
+    // JSON.parse rejects a captive portal's HTML, which arrives with status 200.
+    defaults: {
+      baseURL: baseUrl,
+      retry: false,
+      ignoreResponseError: true,
+      parseResponse: JSON.parse,
+    },
   });
+  const limitReads = pLimit(MAX_CONCURRENT_READS);
 
   return {
     baseUrl,
-    async request(method, path, options = {}) {
+    async request<Result>(method: Method, path: string, options: RequestOptions = {}) {
       const { body, query, signal, timeoutMs = REQUEST_TIMEOUT_MS } = options;
       const token = options.token ?? session.store.getState()?.token;
       const headers = token ? { Authorization: `Bearer ${token}` } : undefined;
@@ -61,16 +70,13 @@ export function createApiClient(
       const cancelDeadline = scheduler.startTimer(() => controller.abort(), timeoutMs);
       signal?.addEventListener('abort', () => controller.abort());
       const startedAtMs = Date.now();
-      const pendingResponse = fetchJson.raw(path, {
-        method,
-        body,
-        query,
-        headers,
-        signal: controller.signal,
-        // JSON.parse rejects a captive portal's HTML, which arrives with status 200.
-        parseResponse: JSON.parse,
-      });
-      const response = await Promise.race([pendingResponse, rejectOnAbort(controller.signal)])
+      const abortRejection = rejectOnAbort(controller.signal);
+      function sendRequest(): Promise<FetchResponse<Result & Partial<ErrorBody>>> {
+        const init = { method, body, query, headers, signal: controller.signal };
+        return Promise.race([fetchJson.raw(path, init), abortRejection]);
+      }
+      const pendingResponse = method === 'GET' ? limitReads(sendRequest) : sendRequest();
+      const response = await Promise.race([pendingResponse, abortRejection])
         .catch((error: Error) => {
           throw new RequestError('unreachable', error.message);
         })
