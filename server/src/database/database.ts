@@ -94,6 +94,14 @@ export function createDatabase(
   return new Kysely<Tables>({ dialect: createDialect(createPool(databaseUrl, logger, options)) });
 }
 
+/** Every query of `readRows` sees the database as the first one did. */
+export function readSnapshot<Result>(
+  database: Database,
+  readRows: (snapshot: Database) => Promise<Result>,
+): Promise<Result> {
+  return database.transaction().setIsolationLevel('repeatable read').execute(readRows);
+}
+
 /** The operand of `= any(...)`: one parameter for any number of ids, none included. */
 export function matchAnyId(ids: string[]): RawBuilder<string> {
   return sql<string>`any(${ids}::uuid[])`;

@@ -1,4 +1,5 @@
 import { createFakeNotifier } from '@dispatch/dev/fakes/fake-notifier';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import {
   createDispatchedIncident,
@@ -7,6 +8,7 @@ import {
   listTimelineStatuses,
   postStatus,
 } from '../../support/incident-fixtures';
+import { countLockWaiters } from '../../support/lock-contention';
 import { setUpTestServer } from '../../support/test-server';
 
 const notifier = createFakeNotifier();
@@ -115,4 +117,27 @@ test('notifies the crew when a dispatcher closes the incident', async () => {
   await postStatus(dispatcher, incident, 'false_alarm');
 
   expect(listMessages(unit.crew).at(-1).kind).toBe('assignment_ended');
+});
+
+test('omits a timeline entry that commits after the status was read', async () => {
+  const { citizen, incident } = await createSubmittedIncident(server);
+  const update = {
+    incidentId: incident.id,
+    kind: 'status',
+    status: 'resolved',
+    createdAt: new Date(),
+  };
+  let pendingIncident;
+
+  await server.database.transaction().execute(async (transaction) => {
+    await sql`lock table incident_updates`.execute(transaction);
+    pendingIncident = getIncident(citizen, incident);
+    await expect.poll(() => countLockWaiters(server)).toBeGreaterThan(0);
+    await transaction.insertInto('incidentUpdates').values(update).execute();
+  });
+
+  expect(await pendingIncident).toMatchObject({
+    status: 'submitted',
+    updates: [{ status: 'submitted' }],
+  });
 });

@@ -12,6 +12,7 @@ import {
   getAreaRings,
 } from '@dispatch/common/domain/alert-area';
 import type { FastifyInstance } from 'fastify';
+import { readSnapshot } from '../../database/database';
 import type { ServerContext } from '../../server-context';
 import { getListedAlert, listPastAlerts, listUnexpiredAlerts } from './alert-repository';
 import { serializeAlert, serializeManagedAlert } from './alert-serializer';
@@ -34,14 +35,11 @@ export function registerAlertRoutes(app: FastifyInstance, context: ServerContext
   app.get('/alerts/managed', { config }, async ({ caller: { villageCode } }) => {
     const now = clock.now();
     // One snapshot, so that an alert whose status is changing is listed exactly once.
-    const alerts = await database
-      .transaction()
-      .setIsolationLevel('repeatable read')
-      .execute(async (transaction) => [
-        ...(await listUnexpiredAlerts(transaction, 'draft', villageCode, now)),
-        ...(await listUnexpiredAlerts(transaction, 'published', villageCode, now)),
-        ...(await listPastAlerts(transaction, villageCode, now)),
-      ]);
+    const alerts = await readSnapshot(database, async (snapshot) => [
+      ...(await listUnexpiredAlerts(snapshot, 'draft', villageCode, now)),
+      ...(await listUnexpiredAlerts(snapshot, 'published', villageCode, now)),
+      ...(await listPastAlerts(snapshot, villageCode, now)),
+    ]);
     return { items: alerts.map(serializeManagedAlert) };
   });
 

@@ -1,7 +1,7 @@
 import type { CrewState } from '@dispatch/common/api/assignments';
 import type { HospitalOption } from '@dispatch/common/api/crew';
 import type { Route } from '@dispatch/common/api/routes';
-import type { Database } from '../../database/database';
+import { type Database, readSnapshot } from '../../database/database';
 import { createNotFoundError } from '../../http/api-error';
 import type { ServerContext } from '../../server-context';
 import type { Caller } from '../auth/session-repository';
@@ -28,10 +28,9 @@ async function queryCrewState(context: ServerContext, caller: Caller): Promise<C
 
 /** One snapshot, so that an assignment that ends between two queries causes no 404. */
 export function readCrewState(context: ServerContext, caller: Caller): Promise<CrewState> {
-  return context.database
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute((transaction) => queryCrewState({ ...context, database: transaction }, caller));
+  return readSnapshot(context.database, (database) =>
+    queryCrewState({ ...context, database }, caller),
+  );
 }
 
 /** For the unit's own crew, who learn from it why an assignment has ended. */

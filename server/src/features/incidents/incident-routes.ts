@@ -15,6 +15,7 @@ import {
 } from '@dispatch/common/api/incident-requests';
 import { ROLES } from '@dispatch/common/api/users';
 import type { FastifyInstance } from 'fastify';
+import { readSnapshot } from '../../database/database';
 import type { ServerContext } from '../../server-context';
 import { cancelRequest, withdrawIncident } from './cancellation-service';
 import { readIncident, readIncidentDetail, readIncidentList } from './incident-reader';
@@ -61,7 +62,11 @@ export function registerIncidentRoutes(app: FastifyInstance, context: ServerCont
   app.get<{ Params: IdParams }>(
     '/incidents/:id',
     { config: { roles: ROLES }, schema: { params: idParamsSchema } },
-    ({ caller, params }) => readIncidentDetail(context, caller, params.id),
+    // An open incident beside assignments that its closure has ended would read as `finding_unit`.
+    ({ caller, params }) =>
+      readSnapshot(database, (snapshot) =>
+        readIncidentDetail({ ...context, database: snapshot }, caller, params.id),
+      ),
   );
 
   app.post<{ Params: IdParams; Body: StatusRequest }>(
