@@ -17,7 +17,6 @@ import { Timeline } from '../incident/timeline';
 import { IncidentMedia } from '../media/incident-media';
 import { Text } from '../../ui/text';
 import type { SheetName } from './assignment-view';
-import { IncidentBrief } from './incident-brief';
 import { LinkedPins } from './linked-pins';
 import type { ActiveAssignment } from './use-active-assignment';
 import { useNavigationApp } from './use-navigation-app';
@@ -39,9 +38,11 @@ export function AssignmentDetails({
   return (
     <>
       {incident.description !== null && (
-        <Card>
-          <IncidentBrief incident={incident} />
-        </Card>
+        <Section title={t('assignment.description')}>
+          <Card>
+            <Text selectable>{incident.description}</Text>
+          </Card>
+        </Section>
       )}
       <CardList>
         <ListRow

@@ -74,7 +74,8 @@ export function AssignmentSummary({
         )}
         {(!phone || !target) && (
           <CallDispatchButton
-            label={t('duty.callDispatch')}
+            label={t('duty.dispatch')}
+            accessibilityLabel={t('duty.callDispatch')}
             variant="outline"
             style={styles.button}
           />

@@ -9,7 +9,7 @@ import { formatIncidentTitle } from '../incident/incident-text';
 
 interface IncidentBriefProps {
   incident: IncidentDetail;
-  maxLineCount?: number;
+  maxLineCount: number;
 }
 
 export function IncidentBrief({ incident, maxLineCount }: IncidentBriefProps): ReactNode {

@@ -32,13 +32,40 @@ function LabeledValue({ value, label }: { value: string; label: string }): React
   );
 }
 
+function TravelFacts({
+  assignment: { estimate },
+  incident: { accuracyM },
+}: ActiveAssignment): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row gap={12} align="flex-start" isWrapping>
+      {estimate && (
+        <>
+          <LabeledValue
+            value={t('common.minutes', { minutes: formatEtaMinutes(estimate) })}
+            label={t(`assignment.etaSource.${estimate.etaSource}`)}
+          />
+          <LabeledValue
+            value={formatDistance(t, estimate.distanceM)}
+            label={t('assignment.distance')}
+          />
+        </>
+      )}
+      {accuracyM !== null && (
+        <LabeledValue value={formatDistance(t, accuracyM)} label={t('assignment.accuracy')} />
+      )}
+    </Row>
+  );
+}
+
 export function NewAssignmentSummary(active: ActiveAssignment): ReactNode {
   const { t } = useTranslation();
   const isShortScreen = useIsShortScreen();
   const { incident } = active;
-  const { estimate } = active.assignment;
-  const { accuracyM, locationSource } = incident;
-  const note = isShortScreen ? undefined : listNotes(incident).at(-1);
+  const { locationSource } = incident;
+  const note = listNotes(incident).at(-1);
+  // On a short screen a note replaces the figures.
+  const isCompact = isShortScreen && note !== undefined;
   return (
     <>
       <Row gap={8} justify="space-between" isWrapping role="alert" aria-live="assertive">
@@ -59,23 +86,7 @@ export function NewAssignmentSummary(active: ActiveAssignment): ReactNode {
       {note && <LatestNote note={note} />}
       <SceneBadges {...active} />
       {!isShortScreen && <Divider />}
-      <Row gap={12} align="flex-start" isWrapping>
-        {estimate && (
-          <>
-            <LabeledValue
-              value={t('common.minutes', { minutes: formatEtaMinutes(estimate) })}
-              label={t(`assignment.etaSource.${estimate.etaSource}`)}
-            />
-            <LabeledValue
-              value={formatDistance(t, estimate.distanceM)}
-              label={t('assignment.distance')}
-            />
-          </>
-        )}
-        {accuracyM !== null && (
-          <LabeledValue value={formatDistance(t, accuracyM)} label={t('assignment.accuracy')} />
-        )}
-      </Row>
+      {!isCompact && <TravelFacts {...active} />}
     </>
   );
 }

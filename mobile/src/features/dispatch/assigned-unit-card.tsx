@@ -6,10 +6,11 @@ import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Timer from 'lucide-react-native/icons/timer';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Badge } from '../../ui/badge';
 import { CardList } from '../../ui/card';
 import { IconTile } from '../../ui/icon';
-import { Row } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { useIsLargeText } from '../../ui/use-is-large-text';
@@ -43,22 +44,24 @@ export function AssignedUnitCard({
   return (
     <>
       <CardList>
-        <ListRow
-          title={unit}
-          subtitle={`${t(`incident.assignmentStatus.${status}`)} · ${destination?.name ?? plate}`}
-          leading={
-            !isLargeText && <IconTile icon={UNIT_APPEARANCES[unitKind].icon} tone="progress" />
-          }
-          trailing={estimate && <EtaTile estimate={estimate} />}
-        >
-          {estimate && <Text variant="secondary">{formatTravelDistance(t, estimate)}</Text>}
-          <Row style={{ paddingTop: 4 }}>
+        <Column>
+          <ListRow
+            title={unit}
+            subtitle={`${t(`incident.assignmentStatus.${status}`)} · ${destination?.name ?? plate}`}
+            leading={
+              !isLargeText && <IconTile icon={UNIT_APPEARANCES[unitKind].icon} tone="progress" />
+            }
+            trailing={estimate && <EtaTile estimate={estimate} />}
+          >
+            {estimate && <Text variant="secondary">{formatTravelDistance(t, estimate)}</Text>}
+          </ListRow>
+          <Row style={styles.badges}>
             {status === 'dispatched' && receipt === 'received' && (
               <Badge tone="success" icon={CheckCheck} label={t('dispatch.received')} />
             )}
             <AssignmentWarning assignment={assignment} />
           </Row>
-        </ListRow>
+        </Column>
         <Row isWrapping align="stretch">
           <ActionTile
             icon={RadioTower}
@@ -96,3 +99,7 @@ export function AssignedUnitCard({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  badges: { marginTop: -6, paddingHorizontal: 16, paddingBottom: 10 },
+});

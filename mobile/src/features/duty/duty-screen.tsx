@@ -51,14 +51,16 @@ function DutyStatus({ query }: DutyScreenProps): ReactNode {
 
 function DutyAction({ unit }: Pick<CrewState, 'unit'>): ReactNode {
   const { t } = useTranslation();
-  const callButton = (
-    <CallDispatchButton label={t('duty.callDispatch')} variant="outline" style={{ flexGrow: 1 }} />
-  );
-  if (!unit) return callButton;
+  if (!unit) return <CallDispatchButton label={t('duty.callDispatch')} variant="outline" />;
   if (unit.availability !== 'offline') {
     return (
       <Row gap={8} isWrapping>
-        {callButton}
+        <CallDispatchButton
+          label={t('duty.dispatch')}
+          accessibilityLabel={t('duty.callDispatch')}
+          variant="outline"
+          style={{ flexGrow: 1 }}
+        />
         <OffDutyButton unit={unit} />
       </Row>
     );

@@ -13,6 +13,7 @@ import { useIsDisconnected } from '../../ui/connection-state';
 import { IconTile } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { PositionAgePill } from '../incident/position-age-pill';
 import { getBounds } from '../map/map-bounds';
 import { ProvinceMap } from '../map/province-map';
@@ -26,6 +27,7 @@ interface IdleStatusProps {
 export function IdleStatus({ unit, hasRefetchFailed }: IdleStatusProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useDateFormat();
+  const isLargeText = useIsLargeText();
   const failedCheck = usePhoneReadiness().data?.firstFailedCheck;
   const isUnreachable = useIsDisconnected() || hasRefetchFailed;
   const isSharing = !isUnreachable && (!failedCheck || failedCheck.name === 'notifications');
@@ -43,7 +45,9 @@ export function IdleStatus({ unit, hasRefetchFailed }: IdleStatusProps): ReactNo
       )}
       <Card>
         <Row gap={16}>
-          <IconTile icon={Radio} tone={isUnreachable ? 'warning' : 'success'} size={56} />
+          {!isLargeText && (
+            <IconTile icon={Radio} tone={isUnreachable ? 'warning' : 'success'} size={56} />
+          )}
           <Column flex={1} gap={2}>
             <Text role="heading" variant="heading">
               {t('duty.idleTitle')}
