@@ -20,6 +20,12 @@
       #root {
         display: flex;
       }
+      #root:empty::before {
+        content: 'Loading the preview…';
+        margin: auto;
+        color: #4f5868;
+        font: 16px sans-serif;
+      }
       * {
         scrollbar-width: none;
       }

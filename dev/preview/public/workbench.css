@@ -2,7 +2,7 @@
   color-scheme: light dark;
   flex: 1;
   overflow: auto;
-  padding: 16px 24px 24px;
+  padding: 10px 24px 24px;
   background: light-dark(#e2e5ea, #05080e);
   color: light-dark(#111827, #f3f5f8);
   font:
@@ -33,12 +33,12 @@
     gap: 8px 24px;
     align-items: center;
     justify-content: space-between;
-    max-width: 1230px;
-    margin: 0 auto 12px;
+    max-width: 1221px;
+    margin: 0 auto 8px;
   }
   output {
-    max-width: 520px;
-    padding: 8px 16px;
+    max-width: 600px;
+    padding: 5px 14px;
     border-radius: 14px;
     background: light-dark(#fff, #171e2b);
   }
@@ -50,16 +50,38 @@
   }
   section {
     display: grid;
-    gap: 10px;
+    gap: 8px;
     align-content: start;
     justify-items: center;
   }
+  hgroup {
+    display: flex;
+    align-items: baseline;
+    justify-content: space-between;
+    justify-self: stretch;
+    padding: 0 12px;
+  }
+  hgroup p {
+    color: light-dark(#1757cf, #7fb0ff);
+    font-family: Inter_600SemiBold, sans-serif;
+  }
   iframe {
     width: 375px;
-    height: clamp(640px, 100vh - 190px, 844px);
+    height: clamp(640px, 100vh - 148px, 844px);
     border: 8px solid light-dark(#111827, #293243);
     border-radius: 40px;
     background: light-dark(#f5f6f8, #0c111b);
+  }
+  .tablet {
+    order: -1;
+  }
+  .tablet iframe {
+    width: 1205px;
+  }
+  .buttons {
+    display: flex;
+    grid-column: 1 / -1;
+    gap: 8px;
   }
   .controls {
     display: grid;
@@ -76,7 +98,7 @@
   }
   button,
   select {
-    width: 120px;
+    flex-grow: 1;
     height: 34px;
     padding: 0 8px;
     border: 0;
@@ -87,6 +109,7 @@
     cursor: pointer;
   }
   select {
+    width: 120px;
     font-family: inherit;
   }
   button[aria-pressed='true'] {

@@ -61,9 +61,16 @@ interface PhoneControlsProps {
   phone: PreviewPhone;
   locations: WorkbenchConfig['locations'];
   onRestart: () => void;
+  /** Further buttons. */
+  children?: ReactNode;
 }
 
-export function PhoneControls({ phone, locations, onRestart }: PhoneControlsProps): ReactNode {
+export function PhoneControls({
+  phone,
+  locations,
+  onRestart,
+  children,
+}: PhoneControlsProps): ReactNode {
   const state = useStore(phone.store);
   const { setState } = phone.store;
   useRouteDriving(phone);
@@ -79,19 +86,22 @@ export function PhoneControls({ phone, locations, onRestart }: PhoneControlsProp
   };
   return (
     <div className="controls">
-      <button
-        aria-pressed={state.isAirplaneMode}
-        onClick={() => setState({ isAirplaneMode: !state.isAirplaneMode })}
-      >
-        Airplane mode
-      </button>
-      <button
-        aria-pressed={!state.isForeground}
-        onClick={() => setState({ isForeground: !state.isForeground })}
-      >
-        In background
-      </button>
-      <button onClick={onRestart}>Restart app</button>
+      <div className="buttons">
+        <button
+          aria-pressed={state.isAirplaneMode}
+          onClick={() => setState({ isAirplaneMode: !state.isAirplaneMode })}
+        >
+          Airplane mode
+        </button>
+        <button
+          aria-pressed={!state.isForeground}
+          onClick={() => setState({ isForeground: !state.isForeground })}
+        >
+          Background
+        </button>
+        <button onClick={onRestart}>Restart</button>
+        {children}
+      </div>
       <Select
         label="Location"
         options={positionOptions}

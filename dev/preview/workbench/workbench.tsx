@@ -36,12 +36,9 @@ export async function startWorkbench(workbenchApiUrl: string): Promise<void> {
       <div className="workbench">
         <link rel="stylesheet" href="/workbench.css" precedence="default" />
         <header>
-          <div>
-            <h1>Emergency Dispatch</h1>
-            <p>
-              Tap SOS, assign Ambulance 2, then tap En route. The other units have simulated crews.
-            </p>
-          </div>
+          <h1>
+            Emergency Dispatch <small>Browser preview with sample data and simulated crews</small>
+          </h1>
           <LatestSms workbenchApiUrl={workbenchApiUrl} />
         </header>
         <main>
