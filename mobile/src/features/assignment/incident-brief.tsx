@@ -16,13 +16,13 @@ export function IncidentBrief({ incident, maxLineCount }: IncidentBriefProps): R
   const { t } = useTranslation();
   const { icon, tone } = INCIDENT_APPEARANCES[incident.type];
   return (
-    <Row gap={12} align={incident.description === null ? 'center' : 'flex-start'}>
+    <Row gap={12} align="flex-start">
       <IconTile icon={icon} tone={tone} />
       <Column flex={1}>
         <Text variant="label">{formatIncidentTitle(t, incident)}</Text>
-        {incident.description !== null && (
-          <Text numberOfLines={maxLineCount}>{incident.description}</Text>
-        )}
+        <Text color={incident.description ? 'text' : 'textSecondary'} numberOfLines={maxLineCount}>
+          {incident.description ?? t('assignment.noDescription')}
+        </Text>
       </Column>
     </Row>
   );

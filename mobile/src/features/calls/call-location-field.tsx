@@ -18,8 +18,8 @@ import { TextField } from '../../ui/text-field';
 import { Touchable } from '../../ui/touchable';
 import { useIsTablet } from '../../ui/use-is-tablet';
 import { createIncidentMarker } from '../incident/incident-appearance';
+import { useStreetCamera } from '../incident/use-street-camera';
 import { useLocationName } from '../location/use-location-name';
-import { getBounds } from '../map/map-bounds';
 import { ProvinceMap } from '../map/province-map';
 import { LocationResults } from './location-results';
 import { StaffPinPicker } from './staff-pin-picker';
@@ -35,12 +35,14 @@ interface LocationCardProps {
 function LocationCard({ location, type, onClear }: LocationCardProps): ReactNode {
   const { t } = useTranslation();
   const coordinates = formatCoordinates(location);
+  const camera = useStreetCamera(location);
+  const height = MAP_HEIGHTS[useIsTablet() ? 'tablet' : 'phone'];
   const isCentroid = location.locationSource === 'village_centroid';
   return (
     <Card isPadded={false}>
-      <View style={{ height: MAP_HEIGHTS[useIsTablet() ? 'tablet' : 'phone'] }}>
+      <View style={{ height }}>
         <ProvinceMap
-          bounds={getBounds([location])}
+          camera={camera}
           markers={[createIncidentMarker({ ...location, id: 'call', type })]}
           isInteractive={false}
         />

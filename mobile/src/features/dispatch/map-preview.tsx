@@ -16,6 +16,7 @@ import { useIsShortScreen } from '../../ui/use-is-short-screen';
 import { useTheme } from '../../ui/use-theme';
 import { IncidentMap } from '../incident/incident-map';
 import { formatLocationSource } from '../incident/incident-text';
+import { useStreetCamera } from '../incident/use-street-camera';
 import type { MapMarker } from '../map/map-overlays';
 
 export function MapPreview({
@@ -29,13 +30,21 @@ export function MapPreview({
   const { colors } = useTheme();
   // On a short screen the first Assign button must stay in view.
   const height = useIsShortScreen() ? 124 : 168;
+  const streetCamera = useStreetCamera(incident);
+  const needsWiderView = incident.assignments.length > 0 || incident.isLowAccuracy;
   return (
     <Touchable
       aria-label={t('dispatch.expandMap')}
       onPress={() => router.navigate(`/incident-map/${incident.id}`)}
     >
       <Card isPadded={false} style={{ height }}>
-        <IncidentMap incident={incident} markers={markers} isInteractive={false} topInset={16} />
+        <IncidentMap
+          incident={incident}
+          markers={markers}
+          camera={needsWiderView ? undefined : streetCamera}
+          isInteractive={false}
+          topInset={16}
+        />
         <Row gap={8} align="flex-start" justify="space-between" style={styles.overlay}>
           <View style={styles.badge}>
             <MaxFontScaleContext value={BAR_MAX_FONT_SCALES.header}>

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useServices } from '../../app-context';
+import { getTrackingAppearance, isResolvedWithoutHelp } from '../tracking/tracking-appearance';
 import {
   createTimelineEntry,
   EVENT_APPEARANCES,
@@ -29,9 +30,9 @@ const OWN_EVENTS = [
 function formatSubmission(t: TFunction, incident: IncidentDetail): string {
   const { type, description, peopleAffected } = incident;
   const hasReportFields = description !== null || peopleAffected !== null;
-  if (type === 'unspecified' || !hasReportFields) return t('timeline.own.sos');
+  if (type === 'unspecified') return t('timeline.own.sos');
   const hasLaterReport = incident.updates.some(({ kind }) => kind === 'report_added');
-  return t(hasLaterReport ? 'timeline.own.request' : 'timeline.own.report');
+  return t(hasReportFields && !hasLaterReport ? 'timeline.own.report' : 'timeline.own.request');
 }
 
 function createCitizenEntry(
@@ -43,7 +44,13 @@ function createCitizenEntry(
   const event = getTimelineEvent(update);
   if (event === 'submitted') return { ...entry, title: formatSubmission(t, incident) };
   if (event === 'resolved' && incident.outcome) {
-    return { ...entry, text: null, details: [t(`tracking.outcome.${incident.outcome}`)] };
+    return {
+      ...entry,
+      ...getTrackingAppearance(incident),
+      title: isResolvedWithoutHelp(incident) ? t('history.closed') : entry.title,
+      text: null,
+      details: [t(`tracking.outcome.${incident.outcome}`)],
+    };
   }
   const ownEvent = update.authorRole === 'citizen' && OWN_EVENTS.find((name) => name === event);
   return ownEvent ? { ...entry, title: t(`timeline.own.${ownEvent}`) } : entry;

@@ -2,6 +2,7 @@ import type { Incident } from '@dispatch/common/api/incidents';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useUser } from '../../app-context';
 import { Badge } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
@@ -21,7 +22,7 @@ export function HandlerBadge({ incident: { triage } }: { incident: Incident }): 
   );
 }
 
-/** Fits under a row's icon, where it adds no line to the row. */
+/** Lies under a row's icon, where it adds no line to the row. */
 export function HandlerInitials({ incident: { triage } }: { incident: Incident }): ReactNode {
   const { t } = useTranslation();
   const isHandling = useUser()?.id === triage?.handlerId;
@@ -29,7 +30,7 @@ export function HandlerInitials({ incident: { triage } }: { incident: Incident }
   if (!name) return null;
   const color = isHandling ? 'text' : 'textSecondary';
   return (
-    <Row gap={2} justify="center" style={{ paddingVertical: 5 }}>
+    <Row gap={2} justify="center" style={styles.initials}>
       <Icon icon={UserRound} color={color} size={12} />
       <Text
         aria-label={t('queue.handledBy', { name })}
@@ -42,3 +43,7 @@ export function HandlerInitials({ incident: { triage } }: { incident: Incident }
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  initials: { position: 'absolute', left: 10, bottom: 17, width: 52 },
+});

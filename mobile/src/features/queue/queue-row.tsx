@@ -91,12 +91,7 @@ export const QueueRow = memo(function QueueRow({
     >
       {isOverdue && <View style={[styles.stripe, { backgroundColor: colors.danger }]} />}
       <Touchable aria-selected={isSelected} onPress={() => onOpen(incident.id)} style={styles.row}>
-        {!isLargeText && (
-          <Column gap={6} justify="space-between">
-            <IconTile icon={icon} tone={tone} />
-            {!isClosed && <HandlerInitials incident={incident} />}
-          </Column>
-        )}
+        {!isLargeText && <IconTile icon={icon} tone={tone} />}
         <Column flex={1} gap={6}>
           <Row gap={8} align="flex-start">
             <Column flex={1}>
@@ -121,6 +116,7 @@ export const QueueRow = memo(function QueueRow({
             <QueueRowBadges incident={incident} reportCount={reportCount} isOverdue={isOverdue} />
           )}
         </Column>
+        {!isLargeText && !isClosed && <HandlerInitials incident={incident} />}
       </Touchable>
     </CardSegment>
   );
