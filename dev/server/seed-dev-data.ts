@@ -3,6 +3,7 @@ import { MAX_NOTIFICATION_DELAY_MS } from '@dispatch/common/domain/notification-
 import type { FakeClock } from '../fakes/fake-clock';
 import { DEMO_PHONES } from './demo-accounts';
 import type { DemoData } from './demo-data';
+import type { Account } from './fixtures';
 import type { LocalServer } from './local-server';
 import { seedPastMonth } from './past-incidents';
 import { seedAlertsAndHotlines } from './seed-alerts-and-hotlines';

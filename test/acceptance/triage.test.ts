@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { setUpAcceptanceTest } from '../support/acceptance';
+import { expectText, setUpAcceptanceTest } from '../support/acceptance';
 import { postLinks } from '../support/dispatch-fixtures';
 import {
   createDispatchedIncident,
@@ -11,9 +11,15 @@ import {
 const { server, openPhone } = await setUpAcceptanceTest();
 
 async function openIncident() {
-  const { incident, dispatcher: account } = await createDispatchedIncident(server);
+  const { citizen, incident, dispatcher: account } = await createDispatchedIncident(server);
   const dispatcher = await openPhone({ account, path: `/incidents/${incident.id}` });
-  return { account, dispatcher, incident, readIncident: () => getIncident(account, incident) };
+  return {
+    account,
+    citizen,
+    dispatcher,
+    incident,
+    readIncident: () => getIncident(account, incident),
+  };
 }
 
 test('marks an incident urgent', async () => {
@@ -69,6 +75,19 @@ test('calls the reporter of an incident whose details cannot load', async () => 
   await dispatcher.tapButton(`Call ${citizen.fullName}`);
 
   expect((await dispatcher.getState()).openedUrls).toEqual([`tel:${citizen.phone}`]);
+});
+
+test('refuses a closure when a report arrives behind its sheet', async () => {
+  const { citizen, dispatcher, readIncident } = await openIncident();
+  await dispatcher.tapButton('More');
+  await dispatcher.tapButton('False alarm');
+  await submitSos(citizen, { type: 'medical', description: 'My father has collapsed.' });
+  await dispatcher.waitForText('My father has collapsed.');
+
+  await dispatcher.tapButton('Close as a false alarm');
+
+  await expectText(dispatcher, 'asked for help again');
+  expect((await readIncident()).status).toBe('dispatched');
 });
 
 test('replaces the assigned unit', async () => {

@@ -1,9 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Column } from '../../ui/layout';
 import { ModalSheet } from '../../ui/modal-sheet';
 import { SearchField } from '../../ui/search-field';
 import type { PinSearchProps } from '../location/pin-picker';
 import { LocationResults } from './location-results';
+
+/** Room for a full list, so that the search field does not move as results arrive. */
+const RESULTS_HEIGHT = 404;
 
 export function PlaceSearchSheet({ onSelect, onClose }: PinSearchProps): ReactNode {
   const { t } = useTranslation();
@@ -16,7 +20,9 @@ export function PlaceSearchSheet({ onSelect, onClose }: PinSearchProps): ReactNo
         onChangeText={setText}
         autoFocus
       />
-      <LocationResults text={text} onSelect={({ lat, lng }) => onSelect({ lat, lng })} />
+      <Column style={{ minHeight: RESULTS_HEIGHT }}>
+        <LocationResults text={text} onSelect={({ lat, lng }) => onSelect({ lat, lng })} />
+      </Column>
     </ModalSheet>
   );
 }

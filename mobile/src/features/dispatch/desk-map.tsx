@@ -73,19 +73,17 @@ export function DeskMap({ selectedId, onOpenIncident }: QueueSelectionProps): Re
 
   const otherIncidents = incidents.filter(({ id }) => id !== selection?.id);
   const onDutyUnits = units.filter(({ availability }) => availability !== 'offline');
-  // Later markers are drawn on top, so a unit never covers a new request.
+  // A later icon has priority, so a unit never covers a new request.
   const markers = [
-    ...otherIncidents
-      .filter((incident) => !hasPriority(incident))
-      .map(incidents.length > MAX_ICON_COUNT ? createIncidentDot : createIncidentMarker),
     ...onDutyUnits.filter((other) => other !== unit).map(createFleetMarker),
     ...(origin ? [origin] : []),
     ...otherIncidents
-      .filter(hasPriority)
-      .map((incident) => ({
-        ...createIncidentMarker(incident),
-        hasHalo: isUnacknowledged(incident),
-      })),
+      .filter((incident) => !hasPriority(incident))
+      .map(incidents.length > MAX_ICON_COUNT ? createIncidentDot : createIncidentMarker),
+    ...otherIncidents.filter(hasPriority).map((incident) => ({
+      ...createIncidentMarker(incident),
+      hasHalo: isUnacknowledged(incident),
+    })),
     ...createReporterMarkers(detail?.reporterPosition),
     ...(selection ? [{ ...createIncidentMarker(selection), hasHalo: true }] : []),
   ];
