@@ -88,6 +88,8 @@ test('refuses a closure when a report arrives behind its sheet', async () => {
 
   await expectText(dispatcher, 'asked for help again');
   expect((await readIncident()).status).toBe('dispatched');
+  // Chromium logs the refusal, and an error that is left in the list fails the test.
+  expect(dispatcher.errors.splice(0)).toEqual([expect.stringContaining('409')]);
 });
 
 test('replaces the assigned unit', async () => {

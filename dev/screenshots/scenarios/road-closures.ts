@@ -31,6 +31,8 @@ export const scenarios: Scenarios = {
 
     await phone.tapButton('Find a place');
     await phone.page.getByRole('dialog').locator('input').fill('San Roque');
+    await phone.waitForText('Barangay in');
+    await capture(phone, 'road-closures-search');
     await phone.tapButton(/^San Roque/);
     await capture(phone, 'road-closures-searched');
     await map.click({ position: { x: 195, y: 370 } });

@@ -20,9 +20,11 @@ export function IncidentBrief({ incident, maxLineCount }: IncidentBriefProps): R
       <IconTile icon={icon} tone={tone} />
       <Column flex={1}>
         <Text variant="label">{formatIncidentTitle(t, incident)}</Text>
-        <Text color={incident.description ? 'text' : 'textSecondary'} numberOfLines={maxLineCount}>
-          {incident.description ?? t('assignment.noDescription')}
-        </Text>
+        {incident.description === null ? (
+          <Text variant="secondary">{t('assignment.noDescription')}</Text>
+        ) : (
+          <Text numberOfLines={maxLineCount}>{incident.description}</Text>
+        )}
       </Column>
     </Row>
   );
