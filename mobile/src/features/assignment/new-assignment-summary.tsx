@@ -1,7 +1,7 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatAge, formatDistance } from '../../i18n/format';
+import { formatDistance, formatTimer } from '../../i18n/format';
 import { Badge } from '../../ui/badge';
 import { Divider } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
@@ -15,10 +15,9 @@ import { SceneBadges } from './scene-badges';
 import type { ActiveAssignment } from './use-active-assignment';
 
 function AssignmentAge({ assignment, incident }: ActiveAssignment): ReactNode {
-  const { t } = useTranslation();
   return (
     <Text variant="secondary" isTabular>
-      #{incident.number} · {formatAge(t, useAgeMs(assignment.createdAt))}
+      #{incident.number} · {formatTimer(useAgeMs(assignment.createdAt))}
     </Text>
   );
 }

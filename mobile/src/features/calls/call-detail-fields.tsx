@@ -79,7 +79,7 @@ export function CallDetailFields({ control }: ControlProps): ReactNode {
         label={t('calls.description')}
         invalidMessage={t('dispatch.textTooLong', { max: MAX_DESCRIPTION_LENGTH })}
         multiline
-        style={isTablet && { minHeight: 270 }}
+        style={isTablet && { minHeight: 280 }}
       />
     </Column>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '../../ui/layout';
 import { ModalSheet } from '../../ui/modal-sheet';
 import { SearchField } from '../../ui/search-field';
+import { Text } from '../../ui/text';
 import type { PinSearchProps } from '../location/pin-picker';
 import { LocationResults } from './location-results';
 
@@ -21,6 +22,7 @@ export function PlaceSearchSheet({ onSelect, onClose }: PinSearchProps): ReactNo
         autoFocus
       />
       <Column style={{ minHeight: RESULTS_HEIGHT }}>
+        {text === '' && <Text variant="secondary">{t('calls.locationHint')}</Text>}
         <LocationResults text={text} onSelect={({ lat, lng }) => onSelect({ lat, lng })} />
       </Column>
     </ModalSheet>
