@@ -4,6 +4,7 @@ import {
   HEARTBEAT_INTERVAL_MS,
   type ServerEvent,
 } from '@dispatch/common/api/events';
+import type { Role } from '@dispatch/common/api/users';
 import { SECOND_MS } from '@dispatch/common/domain/durations';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getCurrentUser } from './api/account-endpoints';
@@ -18,7 +19,9 @@ export const CONNECTION_TIMEOUT_MS = 15 * SECOND_MS;
 export const SILENCE_TIMEOUT_MS = 1.5 * HEARTBEAT_INTERVAL_MS;
 export const POLLING_INTERVAL_MS = 10 * SECOND_MS;
 export const MAX_RECONNECT_DELAY_MS = 30 * SECOND_MS;
-export const FIRST_RECONNECT_WINDOW_MS = 5 * SECOND_MS;
+const STAFF_RECONNECT_WINDOW_MS = 5 * SECOND_MS;
+/** Wider, because the handshakes of thousands of phones delay an SOS. */
+export const CITIZEN_RECONNECT_WINDOW_MS = 10 * SECOND_MS;
 
 export type ConnectionState = 'connecting' | 'connected' | 'disconnected';
 
@@ -42,9 +45,10 @@ interface RealtimeDependencies {
 }
 
 /** Random within a doubling window, so that phones do not all return at once after an outage. */
-function getReconnectDelayMs(failureCount: number): number {
-  const windowMs = FIRST_RECONNECT_WINDOW_MS * 2 ** failureCount;
-  return Math.random() * Math.min(windowMs, MAX_RECONNECT_DELAY_MS);
+function getReconnectDelayMs(role: Role | undefined, failureCount: number): number {
+  const firstWindowMs =
+    role === 'citizen' ? CITIZEN_RECONNECT_WINDOW_MS : STAFF_RECONNECT_WINDOW_MS;
+  return Math.random() * Math.min(firstWindowMs * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
 }
 
 export function createRealtimeClient({
@@ -89,7 +93,8 @@ export function createRealtimeClient({
   function handleSocketFailure(): void {
     closeSocket();
     if (!cancelPolling) schedulePoll();
-    setSocketTimer(connectSocket, getReconnectDelayMs(failureCount++));
+    const role = session.store.getState()?.user.role;
+    setSocketTimer(connectSocket, getReconnectDelayMs(role, failureCount++));
     store.setState('disconnected');
   }
 
