@@ -10,12 +10,11 @@ import { sendMessage } from '../../services/api/dispatch-endpoints';
 import { addNote } from '../../services/api/incident-endpoints';
 import { Button } from '../../ui/button';
 import { CardList } from '../../ui/card';
-import { Chip } from '../../ui/chip';
 import { DiscardSheet } from '../../ui/discard-sheet';
 import { ErrorBanner } from '../../ui/error-banner';
-import { Row } from '../../ui/layout';
 import { ModalSheet } from '../../ui/modal-sheet';
 import { SwitchRow } from '../../ui/switch-row';
+import { TemplateChips, type TextTemplate } from '../../ui/template-chips';
 import { TextField } from '../../ui/text-field';
 import type { IncidentSheetProps } from './incident-props';
 
@@ -26,7 +25,7 @@ interface TextSheetProps {
   hint: string;
   submitLabel: string;
   maxLength: number;
-  templates?: { label: string; text: string }[];
+  templates?: TextTemplate[];
   sendText: (api: ApiClient, request: { requestId: string; text: string }) => Promise<unknown>;
   onClose: () => void;
   children?: ReactNode;
@@ -51,12 +50,6 @@ function TextSheet({
   const submission = useDispatchMutation((api) => sendText(api, request), onClose);
   const length = countCharacters(request.text.trim());
 
-  /** Replaces another template, and keeps what the dispatcher typed. */
-  function insertTemplate(text: string): void {
-    const isTyped = length > 0 && !templates?.some((template) => template.text === request.text);
-    if (!request.text.includes(text)) setText(isTyped ? `${request.text.trim()} ${text}` : text);
-  }
-
   // It replaces the sheet, because iOS cannot dismiss a modal together with one inside it.
   if (isDiscarding)
     return <DiscardSheet onConfirm={onClose} onClose={() => setIsDiscarding(false)} />;
@@ -76,18 +69,7 @@ function TextSheet({
         </>
       }
     >
-      {templates && (
-        <Row isWrapping style={{ columnGap: 8 }}>
-          {templates.map(({ label, text }) => (
-            <Chip
-              key={label}
-              label={label}
-              isSelected={request.text.includes(text)}
-              onPress={() => insertTemplate(text)}
-            />
-          ))}
-        </Row>
-      )}
+      {templates && <TemplateChips templates={templates} value={request.text} onChange={setText} />}
       <TextField
         label={title}
         isLabelHidden

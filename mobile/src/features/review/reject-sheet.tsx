@@ -6,10 +6,9 @@ import type { Language } from '@dispatch/common/domain/language';
 import type { ReactNode } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../ui/chip';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { createFormResolver } from '../../ui/form-resolver';
-import { Row } from '../../ui/layout';
+import { TemplateChips } from '../../ui/template-chips';
 import { FormTextField } from '../../ui/text-field';
 
 const COMMON_REASONS = ['unreadable', 'faceMismatch', 'detailsMismatch', 'invalidId'] as const;
@@ -43,19 +42,14 @@ export function RejectSheet({ form, language, onReject, ...sheet }: RejectSheetP
       confirmLabel={t('admin.reject.label')}
       onConfirm={form.handleSubmit(({ rejectReason }) => onReject(rejectReason))}
     >
-      <Row isWrapping style={{ columnGap: 8 }}>
-        {COMMON_REASONS.map((name) => {
-          const reason = t(`admin.reject.${name}.text`, { lng: language });
-          return (
-            <Chip
-              key={name}
-              label={t(`admin.reject.${name}.label`)}
-              isSelected={reason === currentReason}
-              onPress={() => form.setValue('rejectReason', reason, { shouldValidate: true })}
-            />
-          );
-        })}
-      </Row>
+      <TemplateChips
+        templates={COMMON_REASONS.map((name) => ({
+          label: t(`admin.reject.${name}.label`),
+          text: t(`admin.reject.${name}.text`, { lng: language }),
+        }))}
+        value={currentReason ?? ''}
+        onChange={(reason) => form.setValue('rejectReason', reason, { shouldValidate: true })}
+      />
       <FormTextField
         control={form.control}
         name="rejectReason"
