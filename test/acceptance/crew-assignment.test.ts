@@ -1,3 +1,4 @@
+import { toCoordinates } from '@dispatch/common/domain/coordinates';
 import { DEMO_LOCATIONS } from '@dispatch/dev/demo-province/demo-locations';
 import { expect, test } from 'vitest';
 import { expectText, setUpAcceptanceTest } from '../support/acceptance';
@@ -8,7 +9,7 @@ import {
   listTimelineStatuses,
   postAssignment,
 } from '../support/incident-fixtures';
-import { getCrewState } from '../support/location-fixtures';
+import { getCrewState, getUnitPosition } from '../support/location-fixtures';
 
 const { server, openPhone } = await setUpAcceptanceTest();
 
@@ -63,4 +64,32 @@ test('calls the contact at the scene when the reporter is elsewhere', async () =
   await responder.tapButton('Call scene');
 
   expect((await responder.getState()).openedUrls).toEqual(['tel:+639170000042']);
+});
+
+test("shortens the crew's ETA while they drive without signal", async () => {
+  const { hospital, townCenter } = DEMO_LOCATIONS;
+  const { coordinates } = server.context.province.findRoute(hospital, townCenter).geometry;
+  const { unit } = await createDispatchedIncident(server);
+  const responder = await openPhone({ account: unit.crew, state: { position: hospital } });
+  await responder.tapButton('En route');
+  await expect.poll(() => getUnitPosition(unit)).not.toBeNull();
+  await responder.page.getByRole('button', { name: 'On scene' }).click({ trial: true });
+
+  await responder.setState({ isAirplaneMode: true, position: toCoordinates(coordinates.at(-2)) });
+
+  const etaLabel = responder.page.getByLabel('Arrives in about 1 min');
+  await expect.poll(() => etaLabel.isVisible()).toBe(true);
+});
+
+test('keeps a typed reason for not responding when its sheet is closed by mistake', async () => {
+  const { unit } = await createDispatchedIncident(server);
+  const responder = await openPhone({ account: unit.crew });
+  await responder.tapButton('We cannot respond');
+  await responder.page.getByRole('radio', { name: 'Another reason' }).click();
+  await responder.page.getByLabel('Your reason').fill('The bridge is down');
+
+  await responder.page.keyboard.press('Escape');
+  await responder.tapButton('Keep editing');
+
+  expect(await responder.page.getByLabel('Your reason').inputValue()).toBe('The bridge is down');
 });

@@ -7,6 +7,7 @@ import { useServices } from '../../app-context';
 import { reportCannotRespond } from '../../services/crew/crew-updates';
 import { Button } from '../../ui/button';
 import { ChoiceList } from '../../ui/choice-list';
+import { DiscardSheet } from '../../ui/discard-sheet';
 import { ModalSheet } from '../../ui/modal-sheet';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
@@ -24,12 +25,16 @@ export function DeclineSheet({
   const services = useServices();
   const [selectedReason, setSelectedReason] = useState<(typeof REASONS)[number]>();
   const [typedReason, setTypedReason] = useState('');
+  const [isDiscarding, setIsDiscarding] = useState(false);
   const listedReason = selectedReason ? t(`assignment.decline.${selectedReason}`) : '';
   const reason = selectedReason === 'other' ? typedReason : listedReason;
+  if (isDiscarding) {
+    return <DiscardSheet onConfirm={onClose} onClose={() => setIsDiscarding(false)} />;
+  }
   return (
     <ModalSheet
       title={t('assignment.decline.title')}
-      onClose={onClose}
+      onClose={typedReason.trim() ? () => setIsDiscarding(true) : onClose}
       footer={
         <>
           {selectedReason === 'other' && (

@@ -1,3 +1,4 @@
+import type { Assignment } from '@dispatch/common/api/assignments';
 import type { HospitalOption } from '@dispatch/common/api/crew';
 import type { Route, TravelEstimate } from '@dispatch/common/api/routes';
 import type { PositionReport } from '@dispatch/common/api/units';
@@ -8,6 +9,8 @@ import { useState } from 'react';
 import { useStoredRoute } from '../../queries/crew-queries';
 import { getRemainingRoute, isRerouteDue } from '../map/remaining-route';
 import type { ActiveAssignment } from './use-active-assignment';
+
+const MAX_UNREPORTED_DISTANCE_M = 300;
 
 interface CrewRoute {
   coordinates: LngLat[];
@@ -27,6 +30,12 @@ function estimateRemainder(route: Route, coordinates: LngLat[]): TravelEstimate 
   const distanceM = length({ type: 'Feature', properties: {}, geometry }, { units: 'meters' });
   const fraction = Math.min(1, distanceM / Math.max(1, route.distanceM));
   return { ...route, distanceM, etaMinutes: getEtaMinutes(route.etaMinutes * 60 * fraction) };
+}
+
+/** Null once the crew has driven on, without signal, from the position that the server has. */
+function getCurrentEstimate(assignment: Assignment, position: Coordinates): TravelEstimate | null {
+  const unreportedDistanceM = getDistanceM(assignment.position ?? position, position);
+  return unreportedDistanceM > MAX_UNREPORTED_DISTANCE_M ? null : assignment.estimate;
 }
 
 /** What remains of the way from `position` to the incident, or to the hospital. */
@@ -57,5 +66,7 @@ export function useCrewRoute(
 
   if (!geometry) return { coordinates: [], estimate: assignment.estimate ?? route ?? null };
   const { coordinates } = getRemainingRoute(geometry, position);
-  return { coordinates, estimate: assignment.estimate ?? estimateRemainder(route, coordinates) };
+  const estimate =
+    getCurrentEstimate(assignment, position) ?? estimateRemainder(route, coordinates);
+  return { coordinates, estimate };
 }
