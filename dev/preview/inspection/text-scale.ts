@@ -19,13 +19,23 @@ function getMaxScale(element: HTMLElement): number {
   return Infinity;
 }
 
+/** `zoom` would also scale an input's padding and height, which a phone does not. */
+function scaleText(element: HTMLElement, scale: number): void {
+  if (element.matches('input, textarea')) {
+    element.dataset.baseFontSize ??= getComputedStyle(element).fontSize;
+    element.style.fontSize = `calc(${element.dataset.baseFontSize} * ${scale})`;
+  } else {
+    element.style.zoom = String(scale);
+  }
+}
+
 /** Returns a function that imitates the phone's text size setting. Call it before the app renders. */
 export function createTextScaler(): (scale: number) => void {
   let currentScale = 1;
 
   function scaleTexts(): void {
     for (const element of document.querySelectorAll<HTMLElement>('[dir=auto]')) {
-      element.style.zoom = String(Math.min(currentScale, getMaxScale(element)));
+      scaleText(element, Math.min(currentScale, getMaxScale(element)));
     }
   }
 
