@@ -29,8 +29,9 @@ class SnakeCaseDialect extends PostgresDialect {
   }
 }
 
-/** The result of several statements, such as a migration, has neither `fields` nor `rows`. */
-function buildRows({ fields = [], rows = [] }: pg.QueryArrayResult): UnknownRow[] {
+/** The result of several statements, such as a migration, has no `rows`. */
+function buildRows({ fields, rows = [] }: pg.QueryArrayResult): UnknownRow[] {
+  if (rows.length === 0) return [];
   const keys = fields.map((field) => toCamelCase(field.name));
   // V8 turns an object that gains many keys one by one into a slow dictionary.
   const emptyRow: UnknownRow = Object.fromEntries(keys.map((key) => [key, null]));

@@ -39,9 +39,11 @@ export function createSocketRegistry(): SocketRegistry {
   const scheduleTask = createTaskPacer();
 
   function findConnections(audience: Audience): Set<Connection> {
-    return new Set(
-      getTopics(audience).flatMap((topic) => [...(connectionsByTopic.get(topic) ?? [])]),
-    );
+    const connections = new Set<Connection>();
+    for (const topic of getTopics(audience)) {
+      connectionsByTopic.get(topic)?.forEach((connection) => connections.add(connection));
+    }
+    return connections;
   }
 
   function removeConnection(connection: Connection, topics: string[]): void {

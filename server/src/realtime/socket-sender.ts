@@ -48,7 +48,9 @@ export function createSocketSender(): SocketSender {
   function sendPayload(recipients: Set<Recipient>, payload: string): void {
     const bytes = Buffer.from(payload);
     for (const recipient of recipients) {
-      pendingPayloads.set(recipient, [...(pendingPayloads.get(recipient) ?? []), bytes]);
+      const payloads = pendingPayloads.get(recipient);
+      if (payloads) payloads.push(bytes);
+      else pendingPayloads.set(recipient, [bytes]);
     }
     if (recipients.size <= FAN_OUT_CHUNK_SIZE) recipients.forEach(flushPayloads);
     else nextChunk ??= setImmediate(flushChunk);

@@ -1,7 +1,7 @@
 import { performance } from 'node:perf_hooks';
 
 const BATCH_INTERVAL_MS = 20;
-export const IDLE_BATCH_SIZE = 30;
+export const IDLE_BATCH_SIZE = 15;
 export const BUSY_BATCH_SIZE = 1;
 const BUSY_UTILIZATION = 0.8;
 
