@@ -49,6 +49,6 @@ test("moves the marker on the citizen's map, with an ETA, as the responder drive
       .poll(() => getMarkerCoordinates(citizen, unit), { timeout: 20_000 })
       .toEqual(lngLat.map((degrees) => expect.closeTo(degrees, 4)));
     const etaLabel = citizen.page.getByLabel(`Arrives in about ${etaMinutes} min`);
-    expect(await etaLabel.isVisible()).toBe(true);
+    await expect.poll(() => etaLabel.isVisible()).toBe(true);
   }
 });
